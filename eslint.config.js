@@ -1,0 +1,3 @@
+import { windoorConfig } from '@windoor/presets/eslint';
+
+export default windoorConfig(import.meta.dirname);
