@@ -1,0 +1,3 @@
+export * from './discount';
+export * from './price-design';
+export * from './price-quote';

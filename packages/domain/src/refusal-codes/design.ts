@@ -1,0 +1,5 @@
+export const designCodes = {
+  size_out_of_range: 'invalid',
+  pane_too_small: 'invalid',
+  panes_do_not_tile: 'invalid',
+} as const;

@@ -1,0 +1,3 @@
+export const marketingCodes = {
+  consent_required: 'invalid',
+} as const;

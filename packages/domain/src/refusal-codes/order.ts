@@ -1,0 +1,7 @@
+export const orderCodes = {
+  order_step_not_allowed: 'conflict',
+  order_not_cancellable: 'conflict',
+  order_is_closed: 'conflict',
+  bom_not_ready: 'conflict',
+  paid_out_of_range: 'invalid',
+} as const;

@@ -1,0 +1,16 @@
+export const quoteCodes = {
+  discount_over_cap: 'invalid',
+  discount_needs_approval: 'invalid',
+  target_total_out_of_range: 'invalid',
+  quote_is_empty: 'invalid',
+  quote_is_locked: 'conflict',
+  quote_is_void: 'conflict',
+  quote_is_converted: 'conflict',
+  quote_expired: 'conflict',
+  quote_not_sent: 'conflict',
+  quote_not_accepted: 'conflict',
+  quote_updated: 'gone',
+  quote_lead_is_fixed: 'conflict',
+  validity_has_passed: 'invalid',
+  total_changed: 'conflict',
+} as const;
