@@ -1,0 +1,17 @@
+import { createTranslators } from '../translator';
+import { catalogue } from './catalogue';
+import { figures } from './figures';
+import { marketing } from './marketing';
+import { orders } from './orders';
+import { shell } from './shell';
+import { stores } from './stores';
+
+export const consoleTranslators = createTranslators({
+  catalogue,
+  figures,
+  marketing,
+  orders,
+  shell,
+  stores,
+});
+export type ConsoleTranslate = (typeof consoleTranslators)['en'];

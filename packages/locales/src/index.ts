@@ -1,0 +1,3 @@
+export * from './messages';
+export * from './shared';
+export * from './translator';

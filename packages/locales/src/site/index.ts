@@ -1,0 +1,4 @@
+import { createTranslators } from '../translator';
+
+export const siteTranslators = createTranslators({});
+export type SiteTranslate = (typeof siteTranslators)['en'];
