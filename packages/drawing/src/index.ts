@@ -1,1 +1,6 @@
-export {};
+export * from './draw-design';
+export * from './layout';
+export * from './legend';
+export * from './palette';
+export type { Box, Picture, Shape } from './shapes';
+export * from './svg';
