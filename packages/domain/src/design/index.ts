@@ -1,3 +1,7 @@
+export { ACROSS, type Axis, FRAME_SIZE } from './axis';
+export * from './dividers';
+export * from './edits';
+export * from './history';
 export * from './model';
-export * from './validate';
 export * from './operation';
+export * from './validate';

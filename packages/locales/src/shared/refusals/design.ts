@@ -13,4 +13,9 @@ export const designRefusals = defineMessages({
     'The panes must fill the opening with no gap or overlap.',
     '分格必须铺满洞口，不能有空隙或重叠。',
   ],
+  layout_needs_room: [
+    'These panes need at least {{min}} mm. Enter more, or remove a divider.',
+    '当前分格至少需要 {{min}} 毫米，请加大尺寸或删除中梃。',
+  ],
+  divider_holds_others: ['Remove the dividers next to this one first.', '请先删除与它相邻的中梃。'],
 });
