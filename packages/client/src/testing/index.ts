@@ -1,0 +1,3 @@
+export * from './emitter';
+export * from './seed';
+export * from './stand-in';
