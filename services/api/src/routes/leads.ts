@@ -1,0 +1,24 @@
+import type { FastifyInstance } from 'fastify';
+import { addFollowUp, readTimeline } from '../features/leads/follow-ups';
+import { assignLead, getLead, listLeads, saveLead, setLeadStatus } from '../features/leads/leads';
+import { serveInTransaction } from './serve';
+
+export function leadRoutes(app: FastifyInstance): void {
+  serveInTransaction(app, 'listLeads', (context, { query }) => listLeads(context, query));
+  serveInTransaction(app, 'getLead', (context, { params }) => getLead(context, params.id));
+  serveInTransaction(app, 'saveLead', (context, { params, body }) =>
+    saveLead(context, params.id, body),
+  );
+  serveInTransaction(app, 'setLeadStatus', (context, { params, body }) =>
+    setLeadStatus(context, params.id, body),
+  );
+  serveInTransaction(app, 'assignLead', (context, { params, body }) =>
+    assignLead(context, params.id, body.assigneeId),
+  );
+  serveInTransaction(app, 'addFollowUp', (context, { params, body }) =>
+    addFollowUp(context, params.id, params.followUpId, body),
+  );
+  serveInTransaction(app, 'getLeadTimeline', (context, { params }) =>
+    readTimeline(context, params.id),
+  );
+}
