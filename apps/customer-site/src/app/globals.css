@@ -1,0 +1,2 @@
+@import 'tailwindcss';
+@import '@windoor/web-ui/theme.css';
