@@ -1,4 +1,5 @@
 export * from './draw-design';
+export * from './grid';
 export * from './layout';
 export * from './legend';
 export * from './palette';

@@ -12,6 +12,7 @@ import {
   redo,
   removeDivider,
   resize,
+  resizePane,
   setOperation,
   singlePane,
   splitPane,
@@ -94,6 +95,12 @@ describe('edits', () => {
       code: 'layout_needs_room',
       params: { min: 600 },
     });
+  });
+
+  it('takes the size of a pane from its neighbour', () => {
+    expect(widths(resizePane(thirds, 0, 'x', 400))).toEqual([400, 266, 334]);
+    expect(widths(resizePane(thirds, 2, 'x', 400))).toEqual([333, 267, 400]);
+    expect(() => resizePane(thirds, 2, 'x', 468)).toThrow('size_out_of_range');
   });
 
   it('keeps the sash when a divider goes', () => {

@@ -1,5 +1,6 @@
 import { enforce, type Refusal, refuse } from '../refusal';
-import { ACROSS, type Axis, endOf, spanning } from './axis';
+import { ACROSS, type Axis, endOf, FRAME_SIZE, spanning } from './axis';
+import { resize } from './edits';
 import { type Geometry, MIN_PANE_MM, type Pane } from './model';
 
 /** One unbroken mullion or transom. It is derived from the panes and never stored. */
@@ -86,4 +87,31 @@ export function removeDivider<T extends Geometry>(design: T, divider: Divider): 
   const edge = edgeOfYieldingSide(design, divider) ?? refuse('divider_holds_others');
   const { panes } = shiftEdge(design, divider, edge);
   return { ...design, panes: panes.filter(({ w, h }) => w > 0 && h > 0) };
+}
+
+/** Sets a pane's size by moving the divider after it, or the one before it if it touches the frame. */
+export function resizePane<T extends Geometry>(
+  design: T,
+  index: number,
+  axis: Axis,
+  size: number,
+): T {
+  const pane = design.panes[index] ?? refuse('not_found');
+  const [start, end, side] = [pane[axis], endOf(pane, axis), pane[ACROSS[axis]]];
+  const isLast = end === design[FRAME_SIZE[axis]];
+  const divider = findDividers(design).find(
+    (other) =>
+      other.axis === axis &&
+      other.at === (isLast ? start : end) &&
+      other.from <= side &&
+      side < other.to,
+  );
+  if (!divider) return resize(design, axis, size);
+  const { min, max } = dividerRange(design, divider);
+  const params = isLast
+    ? { min: end - max, max: end - min }
+    : { min: min - start, max: max - start };
+  const to = isLast ? end - size : start + size;
+  if (whyNotMoveDivider(design, divider, to)) refuse('size_out_of_range', { params });
+  return shiftEdge(design, divider, to);
 }

@@ -1,4 +1,4 @@
-export { ACROSS, type Axis, FRAME_SIZE } from './axis';
+export { ACROSS, type Axis, FRAME_SIZE, PANE_SIZE } from './axis';
 export * from './dividers';
 export * from './edits';
 export * from './history';

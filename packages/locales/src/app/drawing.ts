@@ -1,3 +1,61 @@
 import { defineMessages } from '../messages';
 
-export const drawing = defineMessages({});
+export const drawing = defineMessages({
+  title: ['Drawing', '画图'],
+  redo: ['Redo', '重做'],
+  mm: ['mm', 'mm'],
+  size: { x: ['Width', '宽度'], y: ['Height', '高度'] },
+  paneSize: { x: ['Pane width', '分格宽'], y: ['Pane height', '分格高'] },
+  pane: [
+    'Pane {{number}}: {{opening}}, {{w}} × {{h}}',
+    '分格 {{number}}：{{opening}}，{{w}} × {{h}}',
+  ],
+  divider: {
+    x: ['Vertical divider at {{at}}', '竖中梃，位于 {{at}}'],
+    y: ['Horizontal divider at {{at}}', '横中梃，位于 {{at}}'],
+  },
+  dividerHint: [
+    'Drag the divider to move it, or tap a pane to type its size.',
+    '拖动中梃可调整位置，点选分格可直接输入尺寸。',
+  ],
+  removeDivider: ['Remove divider', '删除中梃'],
+  split: {
+    vertical: ['2 columns', '左右分'],
+    horizontal: ['2 rows', '上下分'],
+    thirds: ['3 columns', '三等分'],
+  },
+  mirror: ['Mirror', '镜像'],
+  swing: { in: ['Opens inward', '内开'], out: ['Opens outward', '外开'] },
+  slide: { left: ['Slides left', '向左推'], right: ['Slides right', '向右推'] },
+  series: ['Series', '系列'],
+  openingsChanged: [
+    '{{series}} cannot make some of these sashes, so check the panes.',
+    '{{series}}不支持部分开启方式，请重新检查分格。',
+  ],
+  colour: ['Colour', '颜色'],
+  options: ['Options', '选配'],
+  room: ['Room', '房间'],
+  quantity: ['Quantity', '数量'],
+  photos: ['Site photos', '现场照片'],
+  takePhoto: ['Take photo', '拍照'],
+  choosePhotos: ['Library', '从相册选择'],
+  photo: ['Site photo', '现场照片'],
+  removePhoto: ['Remove photo {{number}}', '删除照片 {{number}}'],
+  photoLimit: ['A drawing holds up to {{max}} photos.', '每樘最多添加 {{max}} 张照片。'],
+  photosDenied: [
+    'Camera or photo access is off. You can still draw and quote.',
+    '未开启相机或相册权限，仍可正常画图和报价。',
+  ],
+  openSettings: ['Open settings', '前往设置'],
+  area: ['{{area}} m²', '{{area}} m²'],
+  minimumArea: ['{{area}} m² (minimum)', '{{area}} m²（起算面积）'],
+  addToQuote: ['Add to quote', '加入报价'],
+  updateLine: ['Update line', '保存修改'],
+  checkFields: ['Correct the marked field first.', '请先修改标红的内容。'],
+  restored: ['Your unfinished drawing is back.', '已恢复上次未完成的图纸。'],
+  discard: ['Discard', '放弃'],
+  noSeries: [
+    'There is no series to quote yet. Ask your manufacturer to add one.',
+    '暂无可报价的系列，请联系厂家添加。',
+  ],
+});
