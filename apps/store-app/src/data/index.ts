@@ -1,0 +1,12 @@
+export { v4 as newId } from 'uuid';
+export { useLive, useOnline } from '@/stores/connection';
+export { useWorkingCopy } from '@/stores/working-copies';
+export { api } from './api';
+export * from './catalogue';
+export * from './commands';
+export { useExplain } from './errors';
+export * from './leads';
+export { addPhoto, removePhoto } from './photos';
+export * from './quotes';
+export { type PagedReading, type Reading, useApiQuery, usePagedQuery } from './reads';
+export * from './sign-out';

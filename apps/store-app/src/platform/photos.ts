@@ -1,0 +1,34 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+const LONG_SIDE_PX = 1600;
+
+export interface PickedPhoto {
+  uri: string;
+}
+
+export type PhotoPick = { denied: true } | { denied: false; photos: PickedPhoto[] };
+
+/** The system's library picker needs no permission; the camera does. */
+export async function pickPhotos(source: 'camera' | 'library'): Promise<PhotoPick> {
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+    return { denied: true };
+  }
+  const { assets } = await (source === 'camera'
+    ? ImagePicker.launchCameraAsync()
+    : ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: true }));
+  const photos: PickedPhoto[] = [];
+  // One at a time, since each is tens of megabytes once decoded.
+  for (const asset of assets ?? []) photos.push(await shrink(asset));
+  return { denied: false, photos };
+}
+
+async function shrink({ uri, width, height }: ImagePicker.ImagePickerAsset): Promise<PickedPhoto> {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > LONG_SIDE_PX) {
+    context.resize(width > height ? { width: LONG_SIDE_PX } : { height: LONG_SIDE_PX });
+  }
+  const image = await context.renderAsync();
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.75 });
+  return { uri: saved.uri };
+}

@@ -1,0 +1,19 @@
+import { radius } from '@windoor/presets';
+import { Image } from 'react-native';
+import { usePhotoUri } from '@/data/photos';
+import { useT } from '@/i18n';
+import { useTheme } from '@/theme';
+
+/** A site photo, from the server or still waiting on this device. */
+export function Photo({ photoKey, size = 72 }: { photoKey: string; size?: number }) {
+  const t = useT();
+  const uri = usePhotoUri(photoKey);
+  const { tint } = useTheme().tones.grey;
+  return (
+    <Image
+      aria-label={t('shell.photo')}
+      source={uri ? { uri } : undefined}
+      style={{ width: size, height: size, borderRadius: radius.control, backgroundColor: tint }}
+    />
+  );
+}
