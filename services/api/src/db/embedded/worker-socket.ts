@@ -22,6 +22,10 @@ export class WorkerSocket extends Duplex {
     return this;
   }
 
+  ref() {
+    this.#port.ref();
+  }
+
   override _read() {
     // Answers are pushed as they arrive.
   }
