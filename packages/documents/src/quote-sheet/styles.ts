@@ -1,5 +1,4 @@
-import { brandPalette } from '@windoor/presets/brand';
-import { FONT_STACK, neutrals } from '@windoor/presets/tokens';
+import { brandPalette, FONT_STACK, neutrals } from '@windoor/presets/tokens';
 import { Markup } from '../html';
 
 export function sheetStyles(brandColor: string): Markup {
