@@ -1,8 +1,9 @@
 import type { Organisation, Quote } from '@windoor/contract';
 import { exact, formatMoney, formatPercent, formatPhone, type PricedQuote } from '@windoor/domain';
 import { drawSymbol, LEGEND, toSvg } from '@windoor/drawing';
-import { LANGUAGE_TAGS, type Translate } from '@windoor/locales';
+import { LANGUAGE_TAGS } from '@windoor/locales';
 import { html, Markup } from '../html';
+import type { Words } from '../words';
 import { qrCode } from '../qr';
 import { chargeRow, lineRow } from './rows';
 import { sheetStyles } from './styles';
@@ -23,7 +24,7 @@ const entry = (label: string, value: string, className = '') =>
     <dd>${value}</dd>
   </div>`;
 
-const heading = ({ quote, brand, store }: QuoteSheet, t: Translate) =>
+const heading = ({ quote, brand, store }: QuoteSheet, t: Words) =>
   html`<header>
       <div>
         <p class="brand">${brand.name}</p>
@@ -42,7 +43,7 @@ const heading = ({ quote, brand, store }: QuoteSheet, t: Translate) =>
       ${entry(t('quoteSheet.validUntil'), quote.validUntil, 'end')}
     </dl>`;
 
-const legend = (t: Translate) =>
+const legend = (t: Words) =>
   html`<section class="legend muted">
     <h2>${t('drawings.legendTitle')}</h2>
     ${LEGEND.map((symbol) => {
@@ -52,7 +53,7 @@ const legend = (t: Translate) =>
     <p>${t('drawings.legendNote')} ${t('quoteSheet.areaNote')}</p>
   </section>`;
 
-function closing({ quote }: QuoteSheet, t: Translate): Markup {
+function closing({ quote }: QuoteSheet, t: Words): Markup {
   const discount = `${t('quoteSheet.discount')} ${formatPercent(quote.discountPct)}`;
   const isDiscounted = exact(quote.discountAmount).gt(0);
   return html`<section class="closing">
@@ -72,7 +73,7 @@ function closing({ quote }: QuoteSheet, t: Translate): Markup {
 }
 
 /** A quote as a self-contained A4 page: it loads nothing, so it prints without a connection. */
-export function renderQuoteSheet(sheet: QuoteSheet, t: Translate): string {
+export function renderQuoteSheet(sheet: QuoteSheet, t: Words): string {
   const { quote, brand } = sheet;
   return html`<!doctype html>
     <html lang="${LANGUAGE_TAGS[t.language]}">

@@ -1,11 +1,11 @@
 import { formatMoney, type PricedCharge, type PricedLine } from '@windoor/domain';
 import { drawDesign, toSvg } from '@windoor/drawing';
-import type { Translate } from '@windoor/locales';
 import { html, Markup } from '../html';
+import type { Words } from '../words';
 
 const DRAWING = { width: 200, height: 160, dimensions: true };
 
-export function lineRow(line: PricedLine, t: Translate): Markup {
+export function lineRow(line: PricedLine, t: Words): Markup {
   const { widthMm: width, heightMm: height, kind, colour } = line.design;
   const drawing = toSvg(drawDesign(line, DRAWING), t('drawings.label', { width, height }));
   const rates = [
@@ -32,7 +32,7 @@ export function lineRow(line: PricedLine, t: Translate): Markup {
   </tr>`;
 }
 
-export const chargeRow = (charge: PricedCharge, t: Translate): Markup =>
+export const chargeRow = (charge: PricedCharge, t: Words): Markup =>
   html`<tr>
     <td colspan="3">
       <b>${charge.name}</b>
