@@ -1,11 +1,5 @@
 import type { Quote } from '@windoor/contract';
-import {
-  type PricedLine,
-  type PricedQuote,
-  priceQuote,
-  type QuoteAction,
-  whyNotActOnQuote,
-} from '@windoor/domain';
+import { type PricedLine, priceQuote, type QuoteAction, whyNotActOnQuote } from '@windoor/domain';
 import { router } from 'expo-router';
 import { newId, useExplain, usePriceList } from '@/data';
 import { useT } from '@/i18n';
@@ -22,7 +16,7 @@ export function useQuoteEditor(quote: Quote) {
   const priceList = usePriceList();
   const { unsaved, isOvertaken, change, save, discard } = useQuoteDraft(quote.id, quote);
   const draft = unsaved ?? draftOf(quote);
-  const priced: PricedQuote = unsaved && priceList ? priceQuote(unsaved, priceList) : quote;
+  const priced = unsaved && priceList ? priceQuote(unsaved, priceList) : quote;
   const report = (error: unknown) => toast.error(explain(error));
 
   async function deleteLine({ id, mark }: PricedLine) {
