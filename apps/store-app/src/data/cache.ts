@@ -5,7 +5,7 @@ import {
   type PersistedClient,
   persistQueryClientRestore,
   persistQueryClientSubscribe,
-} from '@tanstack/react-query-persist-client';
+} from '@tanstack/query-persist-client-core';
 import { routes } from '@windoor/contract';
 
 /** Android reads at most 2 MB a row, and a Chinese character takes three bytes. */

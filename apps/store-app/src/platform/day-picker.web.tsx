@@ -1,4 +1,4 @@
-import { FONT_STACK, radius, space } from '@windoor/presets';
+import { FONT_STACK, radius, space } from '@windoor/presets/tokens';
 import { useTheme } from '@/theme';
 import type { DayPickerProps } from './day-picker';
 

@@ -1,4 +1,11 @@
-import { brandPalette, FONT_STACK, neutrals, radius, type Scheme, tones } from '@windoor/presets';
+import {
+  brandPalette,
+  FONT_STACK,
+  neutrals,
+  radius,
+  type Scheme,
+  tones,
+} from '@windoor/presets/tokens';
 import { Platform } from 'react-native';
 import {
   configureFonts,

@@ -1,4 +1,4 @@
-import { MIN_TOUCH_TARGET, radius, space, type Tone } from '@windoor/presets';
+import { MIN_TOUCH_TARGET, radius, space, type Tone } from '@windoor/presets/tokens';
 import { Pressable, StyleSheet } from 'react-native';
 import { useTheme } from '@/theme';
 import type { PressHandler } from './button';

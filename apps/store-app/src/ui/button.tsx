@@ -1,4 +1,4 @@
-import { MIN_TOUCH_TARGET, radius } from '@windoor/presets';
+import { MIN_TOUCH_TARGET, radius } from '@windoor/presets/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import { Pressable, StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';

@@ -1,4 +1,4 @@
-import { radius, space } from '@windoor/presets';
+import { radius, space } from '@windoor/presets/tokens';
 import type { ReactNode } from 'react';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from '@/theme';

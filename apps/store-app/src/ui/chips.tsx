@@ -1,4 +1,4 @@
-import { MIN_TOUCH_TARGET, radius, space } from '@windoor/presets';
+import { MIN_TOUCH_TARGET, radius, space } from '@windoor/presets/tokens';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from '@/theme';

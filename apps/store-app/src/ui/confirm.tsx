@@ -1,4 +1,4 @@
-import { radius, space } from '@windoor/presets';
+import { radius, space } from '@windoor/presets/tokens';
 import { StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { create } from 'zustand';

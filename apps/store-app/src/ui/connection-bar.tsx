@@ -1,4 +1,4 @@
-import { space } from '@windoor/presets';
+import { space } from '@windoor/presets/tokens';
 import { router, useRoute } from 'expo-router';
 import { View } from 'react-native';
 import { useWaitingWrites } from '@/data/queue/store';

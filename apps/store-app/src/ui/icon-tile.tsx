@@ -1,4 +1,4 @@
-import { radius, type Tone } from '@windoor/presets';
+import { radius, type Tone } from '@windoor/presets/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { useTheme } from '@/theme';

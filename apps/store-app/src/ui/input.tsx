@@ -1,4 +1,4 @@
-import { space } from '@windoor/presets';
+import { space } from '@windoor/presets/tokens';
 import type { ReactNode, Ref } from 'react';
 import {
   type TextInput as NativeInput,
@@ -66,6 +66,9 @@ export function Input(props: InputProps) {
     <FieldFrame error={error} hint={hint} style={style}>
       <TextInput
         {...(secure && { secureTextEntry: true, autoCapitalize: 'none' })}
+        selectTextOnFocus={
+          native.keyboardType === 'number-pad' || native.keyboardType === 'decimal-pad'
+        }
         {...native}
         mode="outlined"
         label={label}

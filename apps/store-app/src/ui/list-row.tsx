@@ -1,4 +1,4 @@
-import { space } from '@windoor/presets';
+import { space } from '@windoor/presets/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';

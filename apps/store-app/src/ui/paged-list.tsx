@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { space } from '@windoor/presets';
+import { space } from '@windoor/presets/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';

@@ -1,4 +1,4 @@
-import { radius } from '@windoor/presets';
+import { radius } from '@windoor/presets/tokens';
 import { Image } from 'react-native';
 import { usePhotoUri } from '@/data/photos';
 import { useT } from '@/i18n';

@@ -1,5 +1,5 @@
 import type { LeadStatus, OrderStatus, QuoteStatus } from '@windoor/domain';
-import { radius, statusTones, type Tone } from '@windoor/presets';
+import { radius, statusTones, type Tone } from '@windoor/presets/tokens';
 import { View } from 'react-native';
 import { useT } from '@/i18n';
 import { useTheme } from '@/theme';

@@ -1,4 +1,4 @@
-import { space } from '@windoor/presets';
+import { space } from '@windoor/presets/tokens';
 import { View, type ViewProps } from 'react-native';
 
 interface RowProps extends ViewProps {

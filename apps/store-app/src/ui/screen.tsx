@@ -1,4 +1,4 @@
-import { space } from '@windoor/presets';
+import { space } from '@windoor/presets/tokens';
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';

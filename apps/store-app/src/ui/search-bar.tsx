@@ -1,4 +1,4 @@
-import { MIN_TOUCH_TARGET, radius, space } from '@windoor/presets';
+import { MIN_TOUCH_TARGET, radius, space } from '@windoor/presets/tokens';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, TextInput } from 'react-native';

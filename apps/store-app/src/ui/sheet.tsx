@@ -1,4 +1,4 @@
-import { radius, space } from '@windoor/presets';
+import { radius, space } from '@windoor/presets/tokens';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { Tone } from '@windoor/presets';
+import type { Tone } from '@windoor/presets/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import { Card } from './card';
 import { IconTile } from './icon-tile';

@@ -1,4 +1,4 @@
-import { radius, space } from '@windoor/presets';
+import { radius, space } from '@windoor/presets/tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';

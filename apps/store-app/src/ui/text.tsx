@@ -1,5 +1,5 @@
 import { type Decimal, formatMoney } from '@windoor/domain';
-import type { Tone } from '@windoor/presets';
+import type { Tone } from '@windoor/presets/tokens';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { fontFamily, useTheme } from '@/theme';
 

@@ -1,4 +1,4 @@
-import { space, type Tone } from '@windoor/presets';
+import { space, type Tone } from '@windoor/presets/tokens';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme';
 import { Text } from './text';

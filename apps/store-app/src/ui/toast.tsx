@@ -1,4 +1,4 @@
-import { radius, space, type Tone } from '@windoor/presets';
+import { radius, space, type Tone } from '@windoor/presets/tokens';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

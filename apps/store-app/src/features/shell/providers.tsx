@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { DEFAULT_BRAND_COLOR } from '@windoor/presets';
+import { DEFAULT_BRAND_COLOR } from '@windoor/presets/tokens';
 import { type ReactNode, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
