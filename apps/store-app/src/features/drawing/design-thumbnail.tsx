@@ -1,6 +1,6 @@
 import { type Drawable, drawDesign } from '@windoor/drawing';
 import { memo } from 'react';
-import { useTheme } from 'react-native-paper';
+import { useTheme } from '@/theme';
 import { PictureView } from './picture-view';
 
 interface Props {
