@@ -1,4 +1,5 @@
 import type { Actor, Role } from './accounts';
+import type { Day } from './calendar';
 import { type Owned, whyNotChange } from './lead';
 import { type Decimal, exact, round2 } from './money';
 import type { Refusal } from './refusal';
@@ -38,6 +39,18 @@ export function whyNotMoveOrder(actor: Actor, order: OrderState, to: OrderStatus
   if (notTheirs || from.includes(order.status)) return notTheirs;
   return { code: to === 'cancelled' ? 'order_not_cancellable' : 'order_step_not_allowed' };
 }
+
+export const whyNotPromise = (today: Day, deliveryDate: Day | undefined): Refusal | null =>
+  deliveryDate && deliveryDate < today
+    ? { code: 'delivery_date_has_passed', path: 'deliveryDate' }
+    : null;
+
+/** Whether the promised day is over and the factory has still not shipped. */
+export const isOverdue = (
+  today: Day,
+  { status, deliveryDate }: { status: OrderStatus; deliveryDate: Day | null },
+): boolean =>
+  (status === 'accepted' || status === 'in_production') && !!deliveryDate && deliveryDate < today;
 
 export interface OrderAccount {
   status: OrderStatus;

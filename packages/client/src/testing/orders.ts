@@ -8,10 +8,11 @@ import {
   sum,
   totalMaterials,
   whyNotMoveOrder,
+  whyNotPromise,
   whyNotRecordReceipt,
 } from '@windoor/domain';
 import { advanceLead } from './leads';
-import { type Call, find, type Handlers, now, pageOf, put } from './memory';
+import { type Call, find, type Handlers, now, pageOf, put, today } from './memory';
 import { quoteFor } from './quotes';
 import { nextId, SEED } from './seed';
 
@@ -74,6 +75,7 @@ export const orderHandlers: Handlers = {
   setOrderStatus({ params, body: { status, reason, ...promised } }, call) {
     const order = find(call.orders, params.id);
     enforce(whyNotMoveOrder(call.actor(), withOwner(order), status));
+    enforce(whyNotPromise(today(), promised.deliveryDate));
     if (status === 'accepted') {
       const materials = order.lines.flatMap((line) =>
         materialsFor(line, find(call.series, line.design.seriesId).bomItems ?? []),

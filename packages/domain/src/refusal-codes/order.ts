@@ -3,5 +3,6 @@ export const orderCodes = {
   order_not_cancellable: 'conflict',
   order_is_closed: 'conflict',
   bom_not_ready: 'conflict',
+  delivery_date_has_passed: 'invalid',
   paid_out_of_range: 'invalid',
 } as const;

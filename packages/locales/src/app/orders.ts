@@ -1,3 +1,35 @@
 import { defineMessages } from '../messages';
 
-export const orders = defineMessages({});
+export const orders = defineMessages({
+  empty: ['No orders yet — convert an accepted quote', '暂无订单，可将已确认的报价转为订单'],
+  toQuotes: ['Go to quotes', '去看报价'],
+  delivery: ['Delivery {{date}}', '{{date}} 交货'],
+  notLive: [
+    'Reconnecting. The status shown may be out of date.',
+    '正在重新连接，当前状态可能不是最新的。',
+  ],
+  viewQuote: ['View the quote', '查看报价单'],
+  payment: ['Payment', '收款'],
+  received: ['Payment received', '已收款'],
+  due: ['Balance due', '待收款'],
+  dueAmount: ['{{amount}} due', '待收 {{amount}}'],
+  refundDue: ['Refund due', '待退款'],
+  refundDueAmount: ['{{amount}} to refund', '待退 {{amount}}'],
+  paidInFull: ['Paid in full', '已收清'],
+  record: {
+    payment: ['Record payment', '登记收款'],
+    refund: ['Record refund', '登记退款'],
+  },
+  amount: ['Amount', '金额'],
+  atMost: ['Up to {{amount}}', '最多 {{amount}}'],
+  method: ['Method', '方式'],
+  date: ['Date', '日期'],
+  note: ['Note', '备注'],
+  discount: ['Discount', '优惠'],
+  markInstalled: ['Mark installed', '确认已安装'],
+  installedQuestion: ['Is everything installed?', '门窗都已安装完毕？'],
+  installedHint: ['This completes the order and cannot be undone.', '确认后订单即完成，不能撤销。'],
+  cancel: ['Cancel order', '取消订单'],
+  confirmCancel: ['Confirm cancellation', '确认取消'],
+  cancelQuestion: ['Why is this order cancelled?', '取消订单的原因'],
+});

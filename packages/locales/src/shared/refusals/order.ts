@@ -11,6 +11,7 @@ export const orderRefusals = defineMessages({
     'Materials are worked out when the order is accepted.',
     '接单后才会生成物料清单。',
   ],
+  delivery_date_has_passed: ['Choose today or a later day.', '请选择今天或之后的日期。'],
   paid_out_of_range: [
     'Enter an amount above 0 and up to {{max}}.',
     '请输入大于 0 且不超过 {{max}} 的金额。',
