@@ -11,7 +11,7 @@ interface Bound<Values extends FieldValues, Output> extends Omit<FieldProps, 'er
 
 type InputHints = Pick<
   ComponentProps<'input'>,
-  'type' | 'inputMode' | 'autoComplete' | 'autoFocus' | 'placeholder' | 'min'
+  'type' | 'inputMode' | 'autoComplete' | 'autoFocus' | 'placeholder' | 'min' | 'form'
 >;
 
 export function TextField<Values extends FieldValues, Output>({

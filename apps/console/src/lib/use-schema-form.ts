@@ -1,7 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ApiError } from '@windoor/client';
 import { wordedBy } from '@windoor/contract';
-import { type DefaultValues, type FieldValues, get, type Path, useForm } from 'react-hook-form';
+import { useEffect } from 'react';
+import {
+  type UseFormReturn,
+  type DefaultValues,
+  type FieldValues,
+  get,
+  type Path,
+  useForm,
+} from 'react-hook-form';
 import type { z } from 'zod';
 import { explainError, refresh } from './api';
 import { useT } from './i18n';
@@ -41,4 +49,14 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     });
 
   return { ...form, submit };
+}
+
+/** Shows what someone else saves, for as long as nothing has been typed here. */
+export function useLatestValues<Input extends FieldValues, Output>(
+  { reset, formState: { isDirty } }: UseFormReturn<Input, unknown, Output>,
+  latest: NoInfer<Input>,
+): void {
+  useEffect(() => {
+    if (!isDirty) reset(latest);
+  }, [isDirty, reset, latest]);
 }

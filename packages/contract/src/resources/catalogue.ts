@@ -65,15 +65,17 @@ export const series = z.object({
 });
 export type SeriesRecord = z.output<typeof series>;
 
+/** The rules of a series' colours, whether an entry is a bare name or a form's row. */
+export const colourList = <Entry extends z.ZodType>(
+  entry: Entry,
+  nameOf: (entry: z.output<Entry>) => string,
+) => z.array(entry).min(1).max(50).superRefine(distinct(nameOf));
+
 export const seriesInput = z.object({
   name,
   unitPricePerM2: price,
   minBillableM2: decimalInput(2, 36),
-  colours: z
-    .array(name)
-    .min(1)
-    .max(50)
-    .superRefine(distinct((colour) => colour)),
+  colours: colourList(name, (colour) => colour),
   openingSurcharges: z.partialRecord(opening, price),
   active: z.boolean(),
   swatches: z.record(name, hexColor).optional(),

@@ -1,0 +1,1 @@
+export { PricesPage as default } from '@/features/catalogue/prices-page';

@@ -1,0 +1,1 @@
+export { SeriesPage as default } from '@/features/catalogue/series-page';

@@ -1,0 +1,1 @@
+export { SeriesListPage as default } from '@/features/catalogue/series-list-page';
