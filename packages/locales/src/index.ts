@@ -1,3 +1,4 @@
+export * from './figure-words';
 export * from './messages';
 export * from './shared';
 export * from './translator';

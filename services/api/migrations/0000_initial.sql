@@ -118,6 +118,23 @@ CREATE TABLE "services" (
 );
 --> statement-breakpoint
 ALTER TABLE "services" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "health_scores" (
+	"manufacturer_id" uuid NOT NULL,
+	"period" text NOT NULL,
+	"store_id" uuid NOT NULL,
+	"score" integer NOT NULL,
+	"conversion_rate" numeric(5, 4),
+	"follow_up_timeliness" numeric(5, 4),
+	"avg_order_value" numeric(20, 2),
+	"order_value_index" numeric(5, 4),
+	"leads_won" integer NOT NULL,
+	"leads_in_play" integer NOT NULL,
+	"follow_ups_met" integer NOT NULL,
+	"follow_ups_due" integer NOT NULL,
+	CONSTRAINT "health_scores_manufacturer_id_period_store_id_pk" PRIMARY KEY("manufacturer_id","period","store_id")
+);
+--> statement-breakpoint
+ALTER TABLE "health_scores" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "follow_up_dues" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"store_id" uuid NOT NULL,
@@ -338,6 +355,8 @@ ALTER TABLE "bom_items" ADD CONSTRAINT "bom_items_manufacturer_id_organisations_
 ALTER TABLE "bom_items" ADD CONSTRAINT "bom_items_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "series" ADD CONSTRAINT "series_manufacturer_id_organisations_id_fk" FOREIGN KEY ("manufacturer_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_store_id_organisations_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "health_scores" ADD CONSTRAINT "health_scores_manufacturer_id_organisations_id_fk" FOREIGN KEY ("manufacturer_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "health_scores" ADD CONSTRAINT "health_scores_store_id_organisations_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_up_dues" ADD CONSTRAINT "follow_up_dues_store_id_organisations_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_up_dues" ADD CONSTRAINT "follow_up_dues_lead_id_leads_id_fk" FOREIGN KEY ("lead_id") REFERENCES "public"."leads"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_store_id_organisations_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -409,6 +428,7 @@ CREATE POLICY "writable" ON "bom_items" AS PERMISSIVE FOR ALL TO public USING ((
 CREATE POLICY "writable" ON "series" AS PERMISSIVE FOR ALL TO public USING ((select current_setting('app.system', true) = 'on') or manufacturer_id = (select nullif(current_setting('app.org_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "readable" ON "series" AS PERMISSIVE FOR SELECT TO public USING (manufacturer_id = (select nullif(current_setting('app.manufacturer_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "writable" ON "services" AS PERMISSIVE FOR ALL TO public USING ((select current_setting('app.system', true) = 'on') or store_id = (select nullif(current_setting('app.org_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "writable" ON "health_scores" AS PERMISSIVE FOR ALL TO public USING ((select current_setting('app.system', true) = 'on') or manufacturer_id = (select nullif(current_setting('app.org_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "writable" ON "follow_up_dues" AS PERMISSIVE FOR ALL TO public USING ((select current_setting('app.system', true) = 'on') or store_id = (select nullif(current_setting('app.org_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "writable" ON "follow_ups" AS PERMISSIVE FOR ALL TO public USING ((select current_setting('app.system', true) = 'on') or store_id = (select nullif(current_setting('app.org_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "writable" ON "lead_events" AS PERMISSIVE FOR ALL TO public USING ((select current_setting('app.system', true) = 'on') or store_id = (select nullif(current_setting('app.org_id', true), '')::uuid));--> statement-breakpoint

@@ -76,7 +76,8 @@ export const healthScoreOf = (factors: HealthFactors): number =>
     .round()
     .toNumber();
 
-export type HealthBand = 'good' | 'fair' | 'poor';
+export const HEALTH_TONES = { good: 'green', fair: 'amber', poor: 'red' } as const;
+export type HealthBand = keyof typeof HEALTH_TONES;
 
 export function healthBandOf(score: number): HealthBand {
   if (score >= 70) return 'good';

@@ -33,12 +33,10 @@ export const daysOfMonth = (month: Month): Period => ({
   to: shiftDay(`${shiftMonth(month, 1)}-01`, -1),
 });
 
-export const lengthInDays = ({ from, to }: Period): number =>
+const lengthInDays = ({ from, to }: Period): number =>
   differenceInCalendarDays(noonOf(to), noonOf(from)) + 1;
 
-export const includesDay = ({ from, to }: Period, day: Day): boolean => from <= day && day <= to;
-
-export const lastDays = (count: number, today: Day): Period => ({
+const lastDays = (count: number, today: Day): Period => ({
   from: shiftDay(today, 1 - count),
   to: today,
 });
@@ -58,10 +56,12 @@ export function recentPeriods(unit: PeriodUnit, count: number, today: Day): Peri
   });
 }
 
+export const isDailyTrend = (period: Period): boolean => lengthInDays(period) <= MAX_DAILY_POINTS;
+
 /** The points of a trend chart: days for a short period, and otherwise its parts of each month. */
 export function trendPeriods(period: Period): Period[] {
-  const days = lengthInDays(period);
-  if (days <= MAX_DAILY_POINTS) {
+  if (isDailyTrend(period)) {
+    const days = lengthInDays(period);
     return Array.from({ length: days }, (_, index) => lastDays(1, shiftDay(period.from, index)));
   }
   const months = differenceInCalendarMonths(noonOf(period.to), noonOf(period.from)) + 1;

@@ -1,6 +1,5 @@
 import { createTranslators } from '../translator';
 import { catalogue } from './catalogue';
-import { figures } from './figures';
 import { marketing } from './marketing';
 import { orders } from './orders';
 import { shell } from './shell';
@@ -8,7 +7,6 @@ import { stores } from './stores';
 
 export const consoleTranslators = createTranslators({
   catalogue,
-  figures,
   marketing,
   orders,
   shell,

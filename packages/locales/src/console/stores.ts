@@ -3,8 +3,6 @@ import { defineMessages } from '../messages';
 export const stores = defineMessages({
   description: ['The stores that sell your series.', '销售贵厂产品的门店。'],
   add: ['New store', '新建门店'],
-  create: ['Create store', '创建门店'],
-  empty: ['No stores yet. Add one to invite its manager.', '还没有门店，新建后即可邀请店长。'],
   name: ['Store name', '门店名称'],
   city: ['City', '城市'],
   address: ['Address', '地址'],

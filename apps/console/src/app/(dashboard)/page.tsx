@@ -1,0 +1,1 @@
+export { CockpitPage as default } from '@/features/figures/cockpit-page';
