@@ -1,3 +1,74 @@
 import { defineMessages } from '../messages';
 
-export const leads = defineMessages({});
+export const leads = defineMessages({
+  title: ['Leads', '线索'],
+  add: ['Add a lead', '添加线索'],
+  search: ['Search by name or phone', '搜索姓名或电话'],
+  empty: ['No leads yet — add one', '还没有线索，添加一条吧'],
+  noMatch: ['No leads match', '没有符合条件的线索'],
+  showAll: ['Show all leads', '查看全部线索'],
+  unassigned: ['Unassigned', '未分配'],
+  colleague: ['A colleague', '同事'],
+  due: {
+    overdue: ['Overdue since {{day}}', '{{day}} 起逾期未跟进'],
+    today: ['Follow up today', '今天跟进'],
+    later: ['Follow up on {{day}}', '{{day}} 跟进'],
+  },
+  field: {
+    name: ['Name', '姓名'],
+    phone: ['Phone', '电话'],
+    address: ['Address', '地址'],
+    source: ['Source', '来源'],
+    notes: ['Notes', '备注'],
+    assignee: ['Assignee', '负责人'],
+    status: ['Status', '状态'],
+    lostReason: ['Reason lost', '流失原因'],
+  },
+  form: {
+    new: ['New lead', '新建线索'],
+    edit: ['Edit lead', '编辑线索'],
+    privacy: [
+      "Contact details are used only for the store's own follow-up.",
+      '联系方式仅用于本店跟进。',
+    ],
+  },
+  duplicate: {
+    warning: ['The store already has a lead with this phone.', '本店已有使用该电话的线索。'],
+    open: ['Open that lead', '查看该线索'],
+  },
+  detail: {
+    title: ['Lead', '线索详情'],
+    call: ['Call {{name}}', '拨打{{name}}的电话'],
+    cannotCall: ['This device cannot make calls.', '此设备无法拨打电话。'],
+    newQuote: ['New quote', '新建报价'],
+    quotes: ['Quotes', '报价单'],
+    numberPending: ['Number pending', '待编号'],
+    setStatus: ['Change status', '更改状态'],
+    markLost: ['Mark as lost', '标记为流失'],
+    automaticStatuses: [
+      'Sharing a quote sets Quoted, and placing an order sets Won.',
+      '分享报价后自动变为“已报价”，下单后自动变为“已成交”。',
+    ],
+    assign: ['Assign', '分配'],
+  },
+  followUp: {
+    add: ['Add follow-up', '写跟进'],
+    note: ['What was discussed', '跟进内容'],
+    next: ['Next follow-up', '下次跟进'],
+    inDays_one: ['Tomorrow', '明天'],
+    inDays_other: ['In {{count}} days', '{{count}} 天后'],
+  },
+  timeline: {
+    title: ['Timeline', '跟进记录'],
+    follow_up: ['Follow-up', '跟进'],
+    created: ['Lead added', '创建线索'],
+    status_changed: ['Marked as {{status}}', '标记为{{status}}'],
+    assigned: ['Assignee: {{assignee}}', '负责人：{{assignee}}'],
+    enquiry: ['Enquiry from the customer page', '客户线上咨询'],
+    quote_sent: ['Quote {{number}} shared', '分享报价 {{number}}'],
+    quote_accepted: ['Quote {{number}} accepted', '报价 {{number}} 已确认'],
+    quote_voided: ['Quote {{number}} voided', '报价 {{number}} 已作废'],
+    order_created: ['Order {{number}} placed', '订单 {{number}} 已下单'],
+    order_cancelled: ['Order {{number}} cancelled', '订单 {{number}} 已取消'],
+  },
+});
