@@ -1,8 +1,9 @@
-import { LEAD_SOURCES, LEAD_STATUSES } from '@windoor/domain';
+import { LEAD_SOURCES, LEAD_STATUSES, LIMITS } from '@windoor/domain';
 import { z } from 'zod';
 import {
   byId,
   day,
+  flag,
   id,
   instant,
   name,
@@ -14,7 +15,7 @@ import {
   text,
 } from '../fields';
 import { report } from '../issues';
-import { defineRoutes, STORE } from '../route';
+import { defineRoutes, MANAGER, STORE } from '../route';
 
 const leadStatus = z.enum(LEAD_STATUSES);
 
@@ -107,6 +108,17 @@ export const leadQuery = pageQuery.extend({
   assigneeId: id.optional(),
 });
 
+export const importedRow = z.object({
+  /** As numbered in the file. */
+  row: z.int(),
+  name: z.string(),
+  /** In E.164, or as it was written when it is no real number. */
+  phone: z.string(),
+  /** Why the row is left out. */
+  error: z.string().optional(),
+});
+export type ImportedRow = z.output<typeof importedRow>;
+
 export const leadRoutes = defineRoutes({
   listLeads: {
     method: 'GET',
@@ -132,6 +144,15 @@ export const leadRoutes = defineRoutes({
     params: byId,
     body: leadInput,
     answer: { data: lead },
+  },
+  importLeads: {
+    method: 'POST',
+    path: '/api/v1/leads/import',
+    summary: 'Add unassigned leads from an xlsx or CSV file. A dry run only checks its rows',
+    access: MANAGER,
+    query: z.object({ dryRun: flag.optional() }),
+    upload: { maxBytes: LIMITS.importBytes },
+    answer: { data: z.object({ rows: z.array(importedRow) }) },
   },
   setLeadStatus: {
     method: 'POST',

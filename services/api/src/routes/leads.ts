@@ -1,7 +1,13 @@
+import { createTranslators } from '@windoor/locales';
 import type { FastifyInstance } from 'fastify';
 import { addFollowUp, readTimeline } from '../features/leads/follow-ups';
+import { importLeads } from '../features/leads/import/import-leads';
+import { readLeadFile } from '../features/leads/import/lead-file';
 import { assignLead, getLead, listLeads, saveLead, setLeadStatus } from '../features/leads/leads';
-import { serveInTransaction } from './serve';
+import { languageOfRequest } from '../plugins/errors';
+import { serve, serveInTransaction } from './serve';
+
+const translators = createTranslators({});
 
 export function leadRoutes(app: FastifyInstance): void {
   serveInTransaction(app, 'listLeads', (context, { query }) => listLeads(context, query));
@@ -9,6 +15,11 @@ export function leadRoutes(app: FastifyInstance): void {
   serveInTransaction(app, 'saveLead', (context, { params, body }) =>
     saveLead(context, params.id, body),
   );
+  serve(app, 'importLeads', async ({ file, query, request, transact }) => {
+    const t = translators[languageOfRequest(request)];
+    const rows = await readLeadFile(file, t);
+    return transact((context) => importLeads(context, rows, { ...query, t }));
+  });
   serveInTransaction(app, 'setLeadStatus', (context, { params, body }) =>
     setLeadStatus(context, params.id, body),
   );
