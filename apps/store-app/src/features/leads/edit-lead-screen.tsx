@@ -18,11 +18,13 @@ export function EditLeadScreen() {
     );
   }
   const { name, phone, address, source, notes, revision } = query.data;
+  // A lead that the server has not seen yet is at revision 0.
+  const baseRevision = revision || undefined;
   return (
     <LeadForm
       leadId={id}
       title={title}
-      initial={{ name, phone: formatPhone(phone), address, source, notes, baseRevision: revision }}
+      initial={{ name, phone: formatPhone(phone), address, source, notes, baseRevision }}
       onSaved={() => router.dismissTo(`/leads/${id}`)}
     />
   );

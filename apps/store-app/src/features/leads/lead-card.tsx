@@ -11,10 +11,10 @@ import { useStaffName } from './use-staff-name';
 export function LeadCard({ lead }: { lead: Lead }) {
   const nameOf = useStaffName();
   return (
-    <Card label={lead.name} onPress={() => router.push(`/leads/${lead.id}`)}>
+    <Card testID="lead-row" onPress={() => router.push(`/leads/${lead.id}`)}>
       <Row gap={space.md} style={styles.top}>
         <Avatar name={lead.name} />
-        <View testID="lead-row" style={styles.body}>
+        <View style={styles.body}>
           <Row spread>
             <Text variant="heading" numberOfLines={1} style={styles.shrink}>
               {lead.name}

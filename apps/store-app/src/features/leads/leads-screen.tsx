@@ -1,11 +1,9 @@
 import { LEAD_STATUSES, type LeadStatus } from '@windoor/domain';
-import { space } from '@windoor/presets';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useLeads } from '@/data';
 import { useT } from '@/i18n';
 import { Chips, Empty, IconButton, PagedList, Screen, SearchBar } from '@/ui';
@@ -38,6 +36,19 @@ export function LeadsScreen() {
         action={{ label: t('leads.form.new'), onPress: addLead }}
       />
     );
+  const filters = (
+    <>
+      <SearchBar value={search} onChange={setSearch} placeholder={t('leads.search')} />
+      <Chips<LeadStatus | 'all'>
+        value={status}
+        onChange={setStatus}
+        options={[
+          { value: 'all', label: t('common.all') },
+          ...LEAD_STATUSES.map((value) => ({ value, label: t(`terms.leadStatus.${value}`) })),
+        ]}
+      />
+    </>
+  );
 
   return (
     <Screen
@@ -46,20 +57,12 @@ export function LeadsScreen() {
       scroll={false}
       actions={<IconButton filled icon={Plus} label={t('leads.add')} onPress={addLead} />}
     >
-      <View style={styles.filters}>
-        <SearchBar value={search} onChange={setSearch} placeholder={t('leads.search')} />
-        <Chips<LeadStatus | 'all'>
-          value={status}
-          onChange={setStatus}
-          options={[
-            { value: 'all', label: t('common.all') },
-            ...LEAD_STATUSES.map((value) => ({ value, label: t(`terms.leadStatus.${value}`) })),
-          ]}
-        />
-      </View>
-      <PagedList query={leads} renderItem={(lead) => <LeadCard lead={lead} />} empty={empty} />
+      <PagedList
+        query={leads}
+        renderItem={(lead) => <LeadCard lead={lead} />}
+        header={filters}
+        empty={empty}
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ filters: { gap: space.sm, paddingHorizontal: space.lg } });

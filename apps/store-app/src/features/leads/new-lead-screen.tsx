@@ -10,7 +10,7 @@ const BLANK = { name: '', phone: '', address: '', notes: '', source: 'walk_in' }
 export function NewLeadScreen() {
   const t = useT();
   const { user } = useMember();
-  const [id] = useState(newId);
+  const [id] = useState(() => newId());
   return (
     <LeadForm
       leadId={id}

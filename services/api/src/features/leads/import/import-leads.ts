@@ -13,7 +13,7 @@ const ROWS_PER_INSERT = 500;
 export async function importLeads(
   context: MemberContext,
   fileRows: LeadRowInFile[],
-  { dryRun = false, t }: { dryRun?: boolean; t: Translate },
+  { dryRun = false, t }: { dryRun?: boolean; t: Translate<object> },
 ): Promise<{ rows: ImportedRow[] }> {
   const { tx, caller } = context;
   // Two imports at once would each miss the phones that the other is adding.

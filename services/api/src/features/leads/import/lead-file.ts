@@ -20,7 +20,7 @@ const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?e\+?\d+$/i;
 const SPREADSHEET_WRAPPING = /^(?:'|=")|"$|(?<=\d{11})[.,]0+$/g;
 
 /** The rows under the first headings in the file that name both a customer and a phone. */
-export async function readLeadFile(file: Buffer, t: Translate): Promise<LeadRowInFile[]> {
+export async function readLeadFile(file: Buffer, t: Translate<object>): Promise<LeadRowInFile[]> {
   for await (const { rows, unclosedQuoteRow } of tablesIn(file)) {
     const headings = rows.slice(0, ROWS_SEARCHED_FOR_HEADINGS).find(isHeadingRow);
     if (!headings) continue;
@@ -30,7 +30,7 @@ export async function readLeadFile(file: Buffer, t: Translate): Promise<LeadRowI
   return refuse('headings_not_found', { path: 'file' });
 }
 
-async function checkRows(rows: string[][], headings: string[], t: Translate) {
+async function checkRows(rows: string[][], headings: string[], t: Translate<object>) {
   const cellsOf = cellsUnder(headings);
   const firstIndex = rows.indexOf(headings) + 1;
   const filled = rows.flatMap((cells, index) =>
@@ -47,7 +47,7 @@ async function checkRows(rows: string[][], headings: string[], t: Translate) {
   return checked;
 }
 
-function checkCells(cells: Cells, t: Translate): Omit<LeadRowInFile, 'row'> {
+function checkCells(cells: Cells, t: Translate<object>): Omit<LeadRowInFile, 'row'> {
   const written = cells.phone.replace(SPREADSHEET_WRAPPING, '');
   const { data: lead, error } = fileLead.safeParse(
     { ...cells, phone: written },
