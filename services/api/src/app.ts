@@ -4,7 +4,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { LIMITS } from '@windoor/domain';
-import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
 import { createDatabase, type Database } from './db/database';
 import type { Engine } from './db/engine';
 import type { Identity } from './features/accounts/sessions';
@@ -41,8 +41,14 @@ export async function buildApp({
   rateLimitPerMinute,
   logger,
 }: AppOptions): Promise<FastifyInstance> {
-  // Request lines would put link tokens and searched phones into the log.
-  const app = fastify({ logger, disableRequestLogging: true, bodyLimit: LIMITS.jsonBytes });
+  const app = fastify({
+    logger,
+    // Request lines would put link tokens and searched phones into the log.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: LIMITS.jsonBytes,
+    // The customer site, and a proxy on this machine, pass on the visitor's address.
+    trustProxy: 'loopback',
+  });
   app.decorate('database', createDatabase(engine.pool));
   app.decorate('publicUrl', { getter: () => publicUrl ?? app.listeningOrigin });
   app.decorateRequest('identity', null);
