@@ -1,6 +1,6 @@
 import type { Lead } from '@windoor/contract';
 import { formatPhone } from '@windoor/domain';
-import { space } from '@windoor/presets';
+import { space } from '@windoor/presets/tokens';
 import { openURL } from 'expo-linking';
 import Phone from 'lucide-react-native/icons/phone';
 import { StyleSheet, View } from 'react-native';
@@ -43,9 +43,7 @@ export function ContactCard({ lead, mayChange }: { lead: Lead; mayChange: boolea
         />
       </Row>
       <Row wrap>
-        <View testID="lead-status">
-          <StatusPill kind="lead" status={lead.status} />
-        </View>
+        <StatusPill kind="lead" status={lead.status} />
         <FollowUpDue lead={lead} />
         <SyncMark id={lead.id} />
       </Row>

@@ -1,6 +1,6 @@
 import type { Lead } from '@windoor/contract';
 import { formatPhone } from '@windoor/domain';
-import { space } from '@windoor/presets';
+import { space } from '@windoor/presets/tokens';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/features/staff/avatar';

@@ -1,6 +1,6 @@
 import type { TimelineEntry } from '@windoor/contract';
 import { formatInstant } from '@windoor/domain';
-import type { Tone } from '@windoor/presets';
+import type { Tone } from '@windoor/presets/tokens';
 import { useTimeline } from '@/data';
 import { useT } from '@/i18n';
 import { useMember } from '@/stores/session';

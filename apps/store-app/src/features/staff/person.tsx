@@ -1,6 +1,6 @@
 import type { User } from '@windoor/contract';
 import { formatPhone } from '@windoor/domain';
-import { space } from '@windoor/presets';
+import { space } from '@windoor/presets/tokens';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '@/i18n';
