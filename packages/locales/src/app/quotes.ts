@@ -48,6 +48,7 @@ export const quotes = defineMessages({
     ],
     saveConfirm: ['Save new version', '保存新版本'],
     discard: ['Discard changes', '放弃修改'],
+    discardConfirm: ['Discard', '放弃'],
     discardWarning: [
       'The quote stays as the customer last saw it.',
       '报价将保持客户上次看到的内容。',

@@ -42,7 +42,7 @@ export function useQuoteEditor(quote: Quote) {
     const isSure = await confirm({
       title: t('quotes.changes.discard'),
       message: t('quotes.changes.discardWarning'),
-      confirmLabel: t('quotes.changes.discard'),
+      confirmLabel: t('quotes.changes.discardConfirm'),
       danger: true,
     });
     if (isSure) discard();
