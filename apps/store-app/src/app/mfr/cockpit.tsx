@@ -1,0 +1,1 @@
+export { CockpitScreen as default } from '@/features/figures/cockpit-screen';
