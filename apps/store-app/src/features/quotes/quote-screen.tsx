@@ -3,7 +3,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
-import { View } from 'react-native';
 import { useQuote } from '@/data';
 import { useT } from '@/i18n';
 import { Button, IconButton, Loaded, Row, Screen, StatusPill, SyncMark, Text } from '@/ui';
@@ -56,9 +55,7 @@ function Editor({ quote }: { quote: Quote }) {
       footer={<QuoteFooter editor={editor} commands={commands} />}
     >
       <Row wrap>
-        <View testID="quote-status">
-          <StatusPill kind="quote" status={quote.status} />
-        </View>
+        <StatusPill kind="quote" status={quote.status} />
         <Text variant="caption" muted>
           {t('quoteSheet.version', { version: quote.version })}
         </Text>
