@@ -38,7 +38,7 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform: (route) =>
-      route.schema && 'operationId' in route.schema
+      'operationId' in route.schema
         ? jsonSchemaTransform(route)
         : { schema: { hide: true }, url: route.url },
   });
