@@ -21,16 +21,14 @@ export async function recordReceipt(
   );
   if (!isRecorded) {
     enforce(whyNotRecordReceipt(caller, order, receipt.amount));
-    await tx
-      .insert(receipts)
-      .values({
-        ...receipt,
-        id,
-        orderId,
-        storeId: order.storeId,
-        recordedById: caller.id,
-        createdAt: now,
-      });
+    await tx.insert(receipts).values({
+      ...receipt,
+      id,
+      orderId,
+      storeId: order.storeId,
+      recordedById: caller.id,
+      createdAt: now,
+    });
     await tx
       .update(orders)
       .set({

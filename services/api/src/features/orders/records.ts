@@ -30,18 +30,16 @@ export async function recordStatus(
   reason = '',
 ): Promise<void> {
   const { id: orderId, storeId, manufacturerId, status, revision } = order;
-  await tx
-    .insert(orderEvents)
-    .values({
-      orderId,
-      storeId,
-      manufacturerId,
-      status,
-      actorId: caller.id,
-      actorName: caller.displayName,
-      reason: maskPhones(reason),
-      at: now,
-    });
+  await tx.insert(orderEvents).values({
+    orderId,
+    storeId,
+    manufacturerId,
+    status,
+    actorId: caller.id,
+    actorName: caller.displayName,
+    reason: maskPhones(reason),
+    at: now,
+  });
   outbox.orderStatus(audienceOf(order), { orderId, status, at: now.toISOString(), revision });
   outbox.changed(audienceOf(order), { resource: 'order', id: orderId });
 }

@@ -1,5 +1,5 @@
 import type { Order, orderStatusInput } from '@windoor/contract';
-import { enforce, whyNotMoveOrder } from '@windoor/domain';
+import { enforce, whyNotMoveOrder, whyNotPromise } from '@windoor/domain';
 import { and, eq, ne } from 'drizzle-orm';
 import type { z } from 'zod';
 import { asSystem } from '../../db/database';
@@ -16,9 +16,9 @@ export async function setOrderStatus(
   id: string,
   { status, reason, deliveryDate }: z.output<typeof orderStatusInput>,
 ): Promise<Order> {
-  const { tx, caller } = context;
+  const { tx, caller, today } = context;
   const { lead, order } = await lockOrder(tx, id);
-  enforce(whyNotMoveOrder(caller, order, status));
+  enforce(whyNotMoveOrder(caller, order, status) ?? whyNotPromise(today, deliveryDate));
   const promise = caller.role === 'mfr_admin' ? { deliveryDate } : {};
   const moved = one(
     await tx
