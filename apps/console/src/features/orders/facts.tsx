@@ -1,7 +1,11 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 /** Labelled values. One without a value is left out. */
-export function Facts({ facts }: { facts: [label: string, value: ReactNode][] }) {
+export function Facts({
+  facts,
+}: {
+  facts: [label: string, value: ReactElement | string | null][];
+}) {
   return (
     <dl className="grid grid-cols-[auto_minmax(0,1fr)] items-baseline gap-x-6 gap-y-2.5 text-sm">
       {facts

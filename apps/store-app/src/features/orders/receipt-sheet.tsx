@@ -4,7 +4,16 @@ import { useState } from 'react';
 import { command, newId } from '@/data';
 import { useT } from '@/i18n';
 import { useToday } from '@/stores/session';
-import { Button, ChoiceField, DateField, Sheet, TextField, toast, useSchemaForm } from '@/ui';
+import {
+  Button,
+  ChoiceField,
+  confirm,
+  DateField,
+  Sheet,
+  TextField,
+  toast,
+  useSchemaForm,
+} from '@/ui';
 
 export type ReceiptKind = 'payment' | 'refund';
 
@@ -33,12 +42,24 @@ export function ReceiptSheet({ order, kind, onClose }: ReceiptSheetProps) {
     toast.success(t('common.saved'));
     onClose();
   });
+  const { isDirty } = formState;
+
+  async function close() {
+    const question = {
+      title: t('shell.leave.title'),
+      message: t('shell.leave.message'),
+      confirmLabel: t('shell.leave.confirm'),
+      danger: true,
+    };
+    if (!isDirty || (await confirm(question))) onClose();
+  }
+
   const most = kind === 'refund' ? order.paidAmount : balanceOf(order).due;
   return (
     <Sheet
       visible
       title={t(`orders.record.${kind}`)}
-      onClose={onClose}
+      onClose={close}
       footer={<Button label={t('common.save')} loading={formState.isSubmitting} onPress={save} />}
     >
       <TextField
