@@ -37,8 +37,9 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
       info: { title: 'Windoor API', version: '1' },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
+    // Despite its type, the schema is missing from routes outside the contract.
     transform: (route) =>
-      'operationId' in route.schema
+      (route.schema as FastifySchema | undefined)?.operationId
         ? jsonSchemaTransform(route)
         : { schema: { hide: true }, url: route.url },
   });
