@@ -1,5 +1,5 @@
 import { createServer, type IncomingMessage } from 'node:http';
-import type { Socket } from 'node:net';
+import { Socket } from 'node:net';
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
 import { createProxyServer } from 'httpxy';
@@ -29,7 +29,8 @@ createServer((request, response) => {
   });
 })
   .on('upgrade', (request, socket, head) => {
-    proxy.ws(request, socket as Socket, targetOf(request), head).catch(() => socket.destroy());
+    if (socket instanceof Socket)
+      proxy.ws(request, socket, targetOf(request), head).catch(() => socket.destroy());
   })
   .listen(front, '127.0.0.1');
 

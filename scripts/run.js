@@ -43,8 +43,19 @@ async function windoor(...words) {
   await import('../services/api/dist/windoor.mjs');
 }
 
+/** npm signals only the shell that it started, which would leave the server running unseen. */
+function stopWithParent() {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    process.kill(process.pid, 'SIGTERM');
+  }, 250).unref();
+}
+
 const commands = {
   async start() {
+    stopWithParent();
     build();
     await windoor('start', ...args);
   },

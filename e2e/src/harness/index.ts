@@ -1,3 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import {
   type BrowserContext,
   type BrowserContextOptions,
@@ -6,6 +9,7 @@ import {
   test as base,
 } from '@playwright/test';
 import { type Business, openBusiness, PASSWORD, type Person } from './business';
+import { type Server, startServer } from './server';
 
 export { expect };
 export * from './business';
@@ -17,6 +21,8 @@ type OpenAs = (person: Person, path?: string, options?: BrowserContextOptions) =
 
 interface Fixtures {
   business: Business;
+  /** Starts a server of the test's own. Each call uses the same folder, which is empty at first. */
+  startOwnServer: typeof startServer;
   /** A page in a browser of its own, a phone's unless told otherwise. An uncaught error in it fails the test. */
   openPage: (url: string, options?: BrowserContextOptions) => Promise<Page>;
   /** The store app on a phone, signed in, at a path below /app. */
@@ -44,7 +50,18 @@ const signingInAt =
   };
 
 export const test = base.extend<Fixtures>({
-  business: async ({ baseURL = '' }, use) => use(await openBusiness(baseURL)),
+  business: async ({ baseURL }, use) => use(await openBusiness(baseURL ?? '')),
+  async startOwnServer({ browserName }, use) {
+    const dataDir = await mkdtemp(join(tmpdir(), `windoor-${browserName}-`));
+    const servers: Server[] = [];
+    await use(async (args, settings) => {
+      const server = await startServer(['--data', dataDir, ...args], settings);
+      servers.push(server);
+      return server;
+    });
+    await Promise.all(servers.map((server) => server.stop()));
+    await rm(dataDir, { recursive: true });
+  },
   async openPage({ browser }, use) {
     const contexts: BrowserContext[] = [];
     const errors: string[] = [];
