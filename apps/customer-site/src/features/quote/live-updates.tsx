@@ -11,7 +11,6 @@ export function LiveUpdates({ shareToken }: { shareToken: string }) {
     const refresh = () => router.refresh();
     return createRealtime(window.location.origin, { shareToken })({
       changed: refresh,
-      'order:status': refresh,
       onLiveChange: (live) => {
         if (live) refresh();
       },
