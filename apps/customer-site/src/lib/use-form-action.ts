@@ -1,4 +1,11 @@
-import { startTransition, type SubmitEvent, useActionState, useState } from 'react';
+import {
+  startTransition,
+  type SubmitEvent,
+  useActionState,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 
 /**
  * Ties a form to a server action. Without scripts the form posts by itself. With them, a lost
@@ -11,6 +18,12 @@ export function useFormAction<State extends object>(
   const [posted, post] = useActionState(action, initial);
   const [answered, setAnswered] = useState<State>();
   const [progress, setProgress] = useState<'idle' | 'busy' | 'unreachable'>('idle');
+  const ref = useRef<HTMLFormElement>(null);
+
+  // On a phone the refused field is often above the screen.
+  useEffect(() => {
+    ref.current?.querySelector<HTMLElement>('[aria-invalid=true]')?.focus();
+  }, [answered]);
 
   function onSubmit(event: SubmitEvent<HTMLFormElement>) {
     event.preventDefault();
@@ -27,7 +40,7 @@ export function useFormAction<State extends object>(
   }
 
   return {
-    formProps: { action: post, onSubmit, noValidate: true },
+    formProps: { ref, action: post, onSubmit, noValidate: true },
     state: answered ?? posted,
     busy: progress === 'busy',
     unreachable: progress === 'unreachable',

@@ -27,7 +27,7 @@ export const store = defineMessages({
 export const chooser = defineMessages({
   title: ['Choose your store', '选择您附近的门店'],
   pitch: [
-    'Your nearest store measures, quotes and fits.',
+    'Your nearest store will measure, quote and fit your windows and doors.',
     '就近门店为您提供量尺、报价和安装服务。',
   ],
   none: ['No store is open yet. Please come back soon.', '门店即将开业，敬请期待。'],
@@ -41,9 +41,9 @@ export const enquiry = defineMessages({
   wish: ['What do you need? (optional)', '您的需求（选填）'],
   consent: [
     'I agree that {{store}} may contact me. My details are used for this enquiry only.',
-    '我同意{{store}}与我联系，所填信息仅用于本次咨询。',
+    '我同意「{{store}}」与我联系，所填信息仅用于本次咨询。',
   ],
   send: ['Send enquiry', '提交预约'],
   sent: ['Thank you, we have your enquiry', '预约已提交'],
-  next: ['{{store}} will call you to arrange a visit.', '{{store}}将致电您，约定上门时间。'],
+  next: ['{{store}} will call you to arrange a visit.', '「{{store}}」将致电您，约定上门时间。'],
 });
