@@ -22,3 +22,9 @@ test('scripts are compressed and kept for good, pages are checked each time', as
   expect(script.headers()['cache-control']).toContain('immutable');
   expect(script.headers()['content-encoding']).toMatch(/br|gzip/);
 });
+
+test('the API description lists the API and none of the pages', async ({ request }) => {
+  const { paths } = await (await request.get('/api/v1/openapi.json')).json();
+  expect(Object.keys(paths)).toEqual(expect.arrayContaining(['/auth/login', '/api/v1/leads']));
+  expect(Object.keys(paths).filter((path) => /^\/(app|console|q)\b/.test(path))).toEqual([]);
+});
