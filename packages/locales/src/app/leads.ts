@@ -55,8 +55,8 @@ export const leads = defineMessages({
     add: ['Add follow-up', '写跟进'],
     note: ['What was discussed', '跟进内容'],
     next: ['Next follow-up', '下次跟进'],
-    inDays_one: ['Tomorrow', '明天'],
-    inDays_other: ['In {{count}} days', '{{count}} 天后'],
+    tomorrow: ['Tomorrow', '明天'],
+    inDays: ['In {{count}} days', '{{count}} 天后'],
   },
   timeline: {
     title: ['Timeline', '跟进记录'],

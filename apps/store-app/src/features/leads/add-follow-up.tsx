@@ -47,7 +47,7 @@ export function AddFollowUp({ leadId }: { leadId: string }) {
           onChange={(day) => form.setValue('nextFollowUp', day, { shouldValidate: true })}
           options={QUICK_DAYS.map((count) => ({
             value: shiftDay(today, count),
-            label: t('leads.followUp.inDays', { count }),
+            label: t(count === 1 ? 'leads.followUp.tomorrow' : 'leads.followUp.inDays', { count }),
           }))}
         />
       </Sheet>
