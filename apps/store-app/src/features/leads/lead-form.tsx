@@ -4,7 +4,7 @@ import { Controller, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { saveLead } from '@/data';
 import { useT } from '@/i18n';
-import { Button, ChoiceField, FieldFrame, Screen, TextField, useSchemaForm } from '@/ui';
+import { Button, ChoiceField, FieldFrame, Screen, Text, TextField, useSchemaForm } from '@/ui';
 import { AssigneeChips } from './assignee-chips';
 import { DuplicateCheck } from './duplicate-warning';
 
@@ -51,7 +51,10 @@ export function LeadForm({ leadId, title, initial, onSaved }: Props) {
       />
       <TextField control={control} name="notes" label={t('leads.field.notes')} multiline />
       {'assigneeId' in initial && (
-        <FieldFrame label={t('leads.field.assignee')}>
+        <FieldFrame>
+          <Text variant="label" muted>
+            {t('leads.field.assignee')}
+          </Text>
           <Controller
             control={control}
             name="assigneeId"
