@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { balanceOf, ORDER_STATUSES, whyNotMoveOrder, whyNotRecordReceipt } from './order';
+import {
+  isOverdue,
+  balanceOf,
+  ORDER_STATUSES,
+  whyNotMoveOrder,
+  whyNotRecordReceipt,
+} from './order';
 import { colleague, factory, manager, salesperson } from './testing/fixtures';
 
 const order = {
@@ -59,5 +65,16 @@ describe('payments', () => {
     [manager, '-300.11', 'paid_out_of_range'],
   ])('answers %o recording %s with %s', (actor, amount, code) => {
     expect(whyNotRecordReceipt(actor, order, amount)?.code).toBe(code);
+  });
+});
+
+describe('isOverdue', () => {
+  it.each([
+    ['in_production', '2027-01-05', true],
+    ['in_production', '2027-01-06', false],
+    ['shipped', '2027-01-05', false],
+    ['accepted', null, false],
+  ] as const)('%s and promised for %s gives %s on 6 January', (status, deliveryDate, expected) => {
+    expect(isOverdue('2027-01-06', { status, deliveryDate })).toBe(expected);
   });
 });

@@ -16,7 +16,7 @@ export const orders = defineMessages({
   openings: ['Openings', '开启方式'],
   options: ['Options', '选配'],
   area: ['Billable area', '计价面积'],
-  areas: ['{{billable}} m² (actual {{actual}} m²)', '{{billable}} m²（实际 {{actual}} m²）'],
+  actualArea: ['Actual area', '实际面积'],
   bom: ['Bill of materials', '物料清单'],
   bomFrozen: ['Frozen when the order was accepted. Waste is included.', '接单时已冻结，含损耗。'],
   bomEmpty: [

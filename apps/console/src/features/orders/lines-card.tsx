@@ -51,18 +51,17 @@ function Line({ line, scheme }: { line: Order['lines'][number]; scheme: Scheme }
           {line.mark} {line.room}
         </h3>
         <p className="mb-3 text-lg font-bold tabular-nums">
-          {t('production.size', { width, height })} · {t('production.units', { count: line.qty })}
+          {t('production.size', { width, height })}
         </p>
         <Facts
           facts={[
+            [t('orders.quantity'), t('production.units', { count: line.qty })],
             [t('orders.series'), line.seriesName],
             [t('orders.colour'), colour],
             [t('orders.openings'), [...openings].join(' · ')],
             [t('orders.options'), line.options.map(({ name }) => name).join(' · ')],
-            [
-              t('orders.area'),
-              t('orders.areas', { billable: line.areaM2, actual: line.actualAreaM2 }),
-            ],
+            [t('orders.area'), `${line.areaM2} m²`],
+            [t('orders.actualArea'), `${line.actualAreaM2} m²`],
           ]}
         />
       </div>

@@ -36,7 +36,7 @@ function Figure({ testID, label, amount }: { testID: string; label: string; amou
       <Text variant="caption" muted>
         {label}
       </Text>
-      <Money amount={amount} variant="figure" />
+      <Money amount={amount} variant="heading" />
     </View>
   );
 }
