@@ -6,7 +6,7 @@ import { v4 as newId } from 'uuid';
 import { useMember } from '@/stores/session';
 import { queryClient } from './cache';
 import { isOffline } from './errors';
-import { leadIdOf, overlayLead, unsentFollowUps } from './overlay-lead';
+import { leadIdOf, overlayLead, unsentTimeline } from './overlay-lead';
 import { currentQueue, isOnlyOnDevice, useRecentWrites, useWaitingWrites } from './queue/store';
 import {
   cachedRows,
@@ -85,8 +85,8 @@ export function useTimeline(leadId: string): Reading<TimelineEntry[]> {
     { params: { id: leadId } },
     { enabled },
   );
-  const unsent = unsentFollowUps(leadId, entries).filter(
-    ({ id }) => !data?.some((entry) => entry.id === id),
+  const unsent = unsentTimeline(leadId, entries).filter(
+    ({ id, kind }) => !data?.some((entry) => entry.id === id || kind === 'created'),
   );
   const isKnown = data !== undefined || !enabled || unsent.length > 0;
   return { data: isKnown ? [...unsent, ...(data ?? [])] : undefined, error, refetch };

@@ -1,3 +1,4 @@
+import { noop } from '@tanstack/react-query';
 import { createRealtime } from '@windoor/client';
 import type { OrderStatusEvent } from '@windoor/contract';
 import { AppState } from 'react-native';
@@ -39,7 +40,7 @@ export function stayInStep(): () => void {
 
   function readEssentials() {
     if (account?.user.role === 'mfr_admin') return;
-    for (const name of ESSENTIAL_READS) void queryClient.prefetchQuery(readOf(name));
+    for (const name of ESSENTIAL_READS) queryClient.query(readOf(name)).catch(noop);
   }
 
   function catchUp() {

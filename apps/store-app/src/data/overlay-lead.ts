@@ -67,21 +67,26 @@ function apply(lead: Lead | undefined, entry: Entry, storeId: string): Lead | un
   return hasDesign ? { ...lead, status: leadStatusAfter(lead.status, 'design_saved') } : lead;
 }
 
-/** A lead's follow-ups among these entries, newest first. */
-export const unsentFollowUps = (leadId: string, entries: Entry[]): TimelineEntry[] =>
+/** What these entries add to a lead's timeline, newest first. */
+export const unsentTimeline = (leadId: string, entries: Entry[]): TimelineEntry[] =>
   entries
-    .flatMap(({ write, userId, savedAt }): TimelineEntry[] => {
-      if (write.name !== 'addFollowUp' || write.params.id !== leadId) return [];
+    .flatMap(({ write, userId: actorId, savedAt }): TimelineEntry[] => {
+      if (write.params.id !== leadId) return [];
+      if (write.name === 'saveLead' && !write.body.baseRevision) {
+        return [{ id: leadId, kind: 'created', actorId, note: '', details: {}, at: savedAt }];
+      }
+      if (write.name !== 'addFollowUp') return [];
       const { note, nextFollowUp, at = savedAt } = write.body;
       return [
         {
           id: write.params.followUpId,
           kind: 'follow_up',
-          actorId: userId,
+          actorId,
           note,
           details: { nextFollowUp },
           at,
         },
       ];
     })
+    .filter((entry, index, all) => all.findIndex(({ id }) => id === entry.id) === index)
     .reverse();

@@ -40,7 +40,7 @@ export function Button({
       mode={MODES[kind]}
       compact
       accessibilityLabel={label}
-      onPress={() => void (loading || onPress())}
+      onPress={loading ? undefined : () => void onPress()}
       icon={Icon && (({ color }) => <Icon color={color} size={18} />)}
       loading={loading}
       disabled={disabled}

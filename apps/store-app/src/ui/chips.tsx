@@ -1,6 +1,6 @@
 import { MIN_TOUCH_TARGET, radius, space } from '@windoor/presets/tokens';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Platform, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from '@/theme';
 import type { PressHandler } from './button';
 import { Row } from './row';
@@ -19,7 +19,7 @@ export function Chip({ label, onPress, selected, count, leading }: ChipProps) {
   return (
     <Pressable
       role="button"
-      aria-selected={selected}
+      {...(Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected })}
       onPress={() => void onPress()}
       style={styles.target}
     >

@@ -22,6 +22,7 @@ export const sync = defineMessages({
   view: ['View', '查看'],
   open: ['Open', '打开'],
   keepAsNew: ['Keep mine as a new quote', '另存为新报价'],
+  replaceTheirs: ['Replace theirs with mine', '用我的修改覆盖'],
   discard: ['Discard', '放弃'],
   discardTitle: ['Discard this change?', '放弃这项修改？'],
   discardMessage: [

@@ -64,11 +64,12 @@ export class WriteQueue {
     void this.drain();
   }
 
-  /** Sends a refused entry again. */
-  async retry(id: string): Promise<void> {
+  /** Sends a refused entry again, as it was or corrected. */
+  async retry(id: string, corrected?: Write): Promise<void> {
     await this.edit(async () => {
       const entry = this.entries.find((candidate) => candidate.id === id);
-      if (entry) await this.put({ ...entry, refusal: undefined });
+      if (entry?.refusal)
+        await this.put({ ...entry, write: corrected ?? entry.write, refusal: undefined });
     });
     await this.drain();
   }
