@@ -1,9 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { v4 as newId } from 'uuid';
-import { downloadedPhotoUri, keepPhoto, keptPhotoUri } from '@/platform/photo-files';
+import { downloadedPhotoUri, keptPhotoUri } from '@/platform/photo-files';
 import type { PickedPhoto } from '@/platform/photos';
 import { api } from './api';
-import { DeviceFullError } from './errors';
 import { discardEntry } from './queue/open-queue';
 import type { Entry } from './queue/queue-storage';
 import { currentQueue, useRecentWrites } from './queue/store';
@@ -11,13 +9,8 @@ import { currentQueue, useRecentWrites } from './queue/store';
 const uploadOf = (entries: Entry[], key: string) =>
   entries.find(({ write }) => write.name === 'addPhoto' && write.params.key === key);
 
-export async function addPhoto(id: string, lineId: string, photo: PickedPhoto): Promise<void> {
-  const key = newId();
-  await keepPhoto(key, photo.uri).catch((cause: unknown) => {
-    throw new DeviceFullError('The device refused to store a photo', { cause });
-  });
-  await currentQueue().add({ name: 'addPhoto', params: { id, lineId, key } });
-}
+export const addPhoto = (id: string, lineId: string, { key }: PickedPhoto) =>
+  currentQueue().add({ name: 'addPhoto', params: { id, lineId, key } });
 
 export function removePhoto(id: string, lineId: string, key: string): Promise<void> {
   const queue = currentQueue();
@@ -27,8 +20,8 @@ export function removePhoto(id: string, lineId: string, key: string): Promise<vo
     : queue.add({ name: 'detachPhoto', params: { id, lineId, key } });
 }
 
-export function usePhotoUri(key: string): string | undefined {
-  const isOnDevice = uploadOf(useRecentWrites(), key) !== undefined;
+export function usePhotoUri(key: string, kept: boolean): string | undefined {
+  const isOnDevice = uploadOf(useRecentWrites(), key) !== undefined || kept;
   return useQuery({
     queryKey: ['photo', key],
     queryFn: () =>

@@ -1,8 +1,6 @@
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
-import { View } from 'react-native';
 import { Chips, type Choice } from './chips';
 import { DateInput, type DateInputProps, FieldFrame, Input, type InputProps } from './input';
-import { Text } from './text';
 
 interface Bound<Values extends FieldValues, Parsed> {
   control: Control<Values, unknown, Parsed>;
@@ -54,13 +52,8 @@ export function ChoiceField<Values extends FieldValues, Parsed>({
 }: Bound<Values, Parsed> & ChoiceProps) {
   const { field, fieldState } = useController({ control, name });
   return (
-    <FieldFrame error={fieldState.error?.message}>
-      <View role="group" aria-label={label}>
-        <Text variant="label" muted>
-          {label}
-        </Text>
-        <Chips wrap options={options} value={field.value} onChange={field.onChange} />
-      </View>
+    <FieldFrame label={label} error={fieldState.error?.message}>
+      <Chips wrap options={options} value={field.value} onChange={field.onChange} />
     </FieldFrame>
   );
 }

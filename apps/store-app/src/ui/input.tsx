@@ -38,13 +38,20 @@ export interface InputProps extends NativeProps {
 }
 
 interface FieldFrameProps extends Pick<InputProps, 'error' | 'hint' | 'style'> {
+  /** Names a group of choices. A text field has its own label. */
+  label?: string;
   children: ReactNode;
 }
 
 /** Puts a field's error, or else its hint, right below it. */
-export function FieldFrame({ error, hint, style, children }: FieldFrameProps) {
+export function FieldFrame({ label, error, hint, style, children }: FieldFrameProps) {
   return (
-    <View style={[{ gap: space.xs }, style]}>
+    <View role={label ? 'group' : undefined} aria-label={label} style={[{ gap: space.xs }, style]}>
+      {!!label && (
+        <Text variant="label" muted>
+          {label}
+        </Text>
+      )}
       {children}
       {!!error && (
         <Text role="alert" variant="caption" tone="red">

@@ -4,10 +4,17 @@ import { usePhotoUri } from '@/data/photos';
 import { useT } from '@/i18n';
 import { useTheme } from '@/theme';
 
+interface PhotoProps {
+  photoKey: string;
+  /** Just picked, and not queued yet. */
+  kept?: boolean;
+  size?: number;
+}
+
 /** A site photo, from the server or still waiting on this device. */
-export function Photo({ photoKey, size = 72 }: { photoKey: string; size?: number }) {
+export function Photo({ photoKey, kept = false, size = 72 }: PhotoProps) {
   const t = useT();
-  const uri = usePhotoUri(photoKey);
+  const uri = usePhotoUri(photoKey, kept);
   const { tint } = useTheme().tones.grey;
   return (
     <Image

@@ -1,10 +1,9 @@
 import { LIMITS } from '@windoor/domain';
-import { radius } from '@windoor/presets/tokens';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useExplain } from '@/data';
 import { useT } from '@/i18n';
 import { pickPhotos } from '@/platform/photos';
@@ -31,10 +30,8 @@ export function PhotosCard({ editor, photoKeys }: { editor: Editor; photoKeys: s
         remove: () => set({ removedKeys: [...removedKeys, key] }),
       })),
     ...newPhotos.map((photo) => ({
-      key: photo.uri,
-      image: (
-        <Image source={{ uri: photo.uri }} style={styles.photo} aria-label={t('drawing.photo')} />
-      ),
+      key: photo.key,
+      image: <Photo photoKey={photo.key} kept size={PHOTO_SIZE} />,
       remove: () => set({ newPhotos: newPhotos.filter((other) => other !== photo) }),
     })),
   ];
@@ -98,5 +95,4 @@ export function PhotosCard({ editor, photoKeys }: { editor: Editor; photoKeys: s
 
 const styles = StyleSheet.create({
   entry: { alignItems: 'center' },
-  photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radius.control },
 });
