@@ -3,7 +3,7 @@ import { DISCOUNT_CAPS, exact, whyNotDiscount } from '@windoor/domain';
 import { z } from 'zod';
 import { useT } from '@/i18n';
 import { useMember, useToday } from '@/stores/session';
-import { Button, DateField, Sheet, TextField, useSchemaForm } from '@/ui';
+import { Button, confirm, DateField, Sheet, TextField, useSchemaForm } from '@/ui';
 import type { QuoteEditor } from './use-quote-editor';
 
 const { discountPct, validUntil, note } = quoteInput.shape;
@@ -18,24 +18,28 @@ export function TermsSheet({ editor, onClose }: { editor: QuoteEditor; onClose: 
       report(context, whyNotDiscount(role, terms.discountPct, editor.quote.discountPct)),
     { when: ({ issues }) => issues.length === 0 },
   );
-  const form = useSchemaForm(withinCap, editor.draft);
+  const form = useSchemaForm(withinCap, termsInput.parse(editor.draft));
   const apply = form.submit(async (terms) => {
     await editor.changeTerms({ ...terms, discountPct: exact(terms.discountPct).toFixed() });
     onClose();
   });
+  const { isDirty, isSubmitting } = form.formState;
+
+  async function close() {
+    const question = {
+      title: t('quotes.changes.discard'),
+      confirmLabel: t('quotes.changes.discardConfirm'),
+      danger: true,
+    };
+    if (!isDirty || (await confirm(question))) onClose();
+  }
 
   return (
     <Sheet
       visible
       title={t('quotes.terms.title')}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('quotes.terms.apply')}
-          onPress={apply}
-          loading={form.formState.isSubmitting}
-        />
-      }
+      onClose={() => void close()}
+      footer={<Button label={t('quotes.terms.apply')} onPress={apply} loading={isSubmitting} />}
     >
       <TextField
         control={form.control}
