@@ -85,7 +85,7 @@ export function EditorView({
 }
 
 const styles = StyleSheet.create({
-  board: { flex: 5, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
-  tools: { flex: 4 },
+  board: { flex: 1.1, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  tools: { flex: 1 },
   toolList: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
 });
