@@ -58,6 +58,10 @@ test('Acceptance 3: Bad size', async ({ editor, business }) => {
   await expect(editor.getByTestId('quote-line')).toHaveCount(0);
   expect(await syncedLines(business)).toEqual([]);
 
+  await field(editor, 'Width').clear();
+  await field(editor, 'Width').pressSequentially('7000');
+  await expect(pane(editor, '1: Fixed, 1500 × 1500')).toBeVisible();
+
   await field(editor, 'Width').fill('2500');
   await press(editor, 'Add to quote');
   await expect.poll(() => syncedLines(business)).toMatchObject([{ design: { widthMm: 2500 } }]);

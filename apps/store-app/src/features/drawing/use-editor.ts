@@ -75,6 +75,8 @@ export function useEditor(start: Sketch, onChange: (sketch: Sketch) => void) {
     },
     type: (field: Field, text: string, edit: Edit) => {
       const refusal = attempt(edit, field);
+      // A refused 7000 must not leave behind the 700 that it passed through.
+      if (refusal && history.gesture === field) moveTo({ ...undo(history), future: [] });
       setRejections({ ...rejections, [field]: refusal ? { text, refusal } : undefined });
     },
     selectPane: (index: number) => {
