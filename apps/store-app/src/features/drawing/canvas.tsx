@@ -22,6 +22,7 @@ export function Canvas({ editor, swatch }: { editor: Editor; swatch: string | nu
     <View style={[styles.card, { backgroundColor: theme.surface, borderColor: theme.border }]}>
       <GestureDetector gesture={drag}>
         <View
+          testID="canvas"
           collapsable={false}
           style={StyleSheet.absoluteFill}
           onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}

@@ -5,7 +5,6 @@ import {
   type SeriesOption,
   swatchOf,
 } from '@windoor/domain';
-import { drawingPalettes } from '@windoor/drawing';
 import { StyleSheet, View } from 'react-native';
 import { useT } from '@/i18n';
 import { useTheme } from '@/theme';
@@ -62,14 +61,16 @@ export function ProductCard({ editor, series, catalogue }: Props) {
       </Text>
       <Row wrap>
         {series.colours.map((colour) => {
-          const backgroundColor = swatchOf(series, colour) ?? drawingPalettes.light.frame;
+          const backgroundColor = swatchOf(series, colour);
           return (
             <Chip
               key={colour}
               label={colour}
               selected={colour === design.colour}
               leading={
-                <View style={[styles.swatch, { backgroundColor, borderColor: theme.muted }]} />
+                backgroundColor && (
+                  <View style={[styles.swatch, { backgroundColor, borderColor: theme.muted }]} />
+                )
               }
               onPress={() => set({ colour })}
             />
