@@ -1,4 +1,5 @@
-import { DESKTOP, expect, newAccount, test } from './harness';
+import { DESKTOP, expect, newAccount, PASSWORD, test } from './harness';
+import { takeSetupToken } from './harness/setup-links';
 
 test('a series made in the console is quoted, and its materials appear on acceptance', async ({
   business,
@@ -13,6 +14,9 @@ test('a series made in the console is quoted, and its materials appear on accept
   await expect(page.getByLabel('Price (¥/m²)')).toHaveAccessibleDescription(/at most 2 decimals/);
   await expect(page.getByLabel('Fitting gap')).toHaveAccessibleDescription('Enter a whole number.');
   await expect(page.getByLabel('Colour name')).toHaveAccessibleDescription('Fill this in.');
+
+  const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await Promise.all([asked, page.evaluate(() => history.back())]);
 
   await page.getByLabel('Price (¥/m²)').fill('688.80');
   await page.getByLabel('Fitting gap').fill('10');
@@ -43,6 +47,67 @@ test('a series made in the console is quoted, and its materials appear on accept
   await admin.setOrderStatus({ params: { id: order.id }, body: { status: 'accepted' } });
   await page.goto(`/console/orders/view?id=${order.id}`);
   await expect(page.getByRole('row', { name: /Gasket/ })).toContainText('4.20');
+});
+
+test('a copy leaves its original alone, which can then be retired', async ({
+  business,
+  openConsole,
+}) => {
+  const page = await openConsole(business.admin, '/series');
+  await page.getByRole('link', { name: 'Copy' }).click();
+  await page.getByRole('region', { name: 'Colours' }).getByLabel('Remove row 1').click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('link', { name: 'Plain 70', exact: true }).click();
+  await page.getByLabel('On sale').uncheck();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Retired')).toBeVisible();
+  expect(await business.admin.listSeries()).toMatchObject([
+    {
+      name: 'Plain 70 (copy)',
+      active: true,
+      colours: ['White'],
+      bomItems: [{ material: 'Frame' }],
+    },
+    {
+      name: 'Plain 70',
+      active: false,
+      colours: ['Grey', 'White'],
+      bomItems: [{ material: 'Frame' }],
+    },
+  ]);
+});
+
+test('the wizard explains a mistake, keeps what was typed and works once', async ({
+  business,
+  openPage,
+}) => {
+  const link = `/console/setup?token=${takeSetupToken()}`;
+  const page = await openPage(link, DESKTOP);
+  const next = page.getByRole('button', { name: 'Continue' });
+  await next.click();
+  await expect(page.getByText('Fill this in.')).toBeVisible();
+  await page.getByLabel('Manufacturer name').fill('Northlight');
+  await expect(page.getByText('Fill this in.')).toBeHidden();
+  await next.click();
+  await page.getByLabel('Your name').fill('Owner');
+  await page.getByLabel('Phone or e-mail').fill(business.admin.identifier);
+  await page.getByLabel('Password').fill(PASSWORD);
+  await next.click();
+  await page.getByLabel('Store name').fill('Harbour');
+  await page.getByRole('button', { name: 'Finish set-up' }).click();
+
+  await expect(page.getByLabel('Phone or e-mail')).toHaveAccessibleDescription(
+    /already has an account/,
+  );
+  await page.getByLabel('Phone or e-mail').fill(newAccount('Owner').identifier);
+  await next.click();
+  await page.getByRole('button', { name: 'Finish set-up' }).click();
+  await expect(page.getByLabel('Invite code')).toHaveText(/^\w{4}-\w{4}-\w{4}$/);
+  await page.getByRole('link', { name: 'Open the console' }).click();
+  await expect(page.getByRole('row', { name: /Harbour/ })).toBeVisible();
+
+  await page.goto(link);
+  await expect(page.getByText('This link no longer works')).toBeVisible();
 });
 
 test('two admins cannot silently overwrite a price, and leaving asks first', async ({

@@ -1,4 +1,5 @@
 import {
+  type Day,
   type Decimal,
   exact,
   formatMoney,
@@ -9,6 +10,7 @@ import {
   monthOf,
   type Period,
 } from '@windoor/domain';
+import { type Language, LANGUAGE_TAGS } from './messages';
 import type { Translate } from './translator';
 
 /** Any client's translator: these words are all among the shared messages. */
@@ -32,6 +34,10 @@ export const axisText = (value: number, t: Words): string =>
   value < 10_000
     ? String(value)
     : t('figures.thousands', { thousands: value / 1000, tenThousands: value / 10_000 });
+
+/** `Jan` or `1月`. */
+export const monthName = (day: Day, language: Language): string =>
+  new Date(day).toLocaleDateString(LANGUAGE_TAGS[language], { month: 'short', timeZone: 'UTC' });
 
 /** Names a point of a trend: `01-06` for a day, and `2027-01` for a month. */
 export const trendLabel = (point: Period, whole: Period): string =>

@@ -6,7 +6,7 @@ const questions = new Set<() => boolean>();
 /** Asks, if a form on screen has unsaved changes. Call it before navigating from code. */
 export const mayLeave = (): boolean => [...questions].every((ask) => ask());
 
-/** While `unsaved`, asks before a link is followed or the tab is closed. */
+/** While `unsaved`, asks before a link is followed, Back is pressed or the tab is closed. */
 export function useLeaveGuard(unsaved: boolean): void {
   const question = useT()('shell.discardChanges');
   useEffect(() => {
@@ -24,6 +24,16 @@ export function useLeaveGuard(unsaved: boolean): void {
       },
       { signal, capture: true },
     );
+    if ('navigation' in window) {
+      window.navigation.addEventListener(
+        'navigate',
+        (event) => {
+          if (event.navigationType === 'traverse' && event.cancelable && !ask())
+            event.preventDefault();
+        },
+        { signal },
+      );
+    }
     return () => {
       questions.delete(ask);
       listening.abort();

@@ -8,7 +8,7 @@ export const storeInput = z.object({
   name,
   city: text(50).optional(),
   address: text(200).optional(),
-  phone: phone.optional(),
+  phone: phone.nullish(),
 });
 
 export const setupInput = z.object({

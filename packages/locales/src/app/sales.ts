@@ -5,6 +5,10 @@ export const sales = defineMessages({
   wholeStore: ['Whole store', '全店'],
   unit: { week: ['By week', '按周'], month: ['By month', '按月'] },
   current: { week: ['This week', '本周'], month: ['This month', '本月'] },
+  previous: {
+    week: ['Last week {{figure}}', '上周 {{figure}}'],
+    month: ['Last month {{figure}}', '上月 {{figure}}'],
+  },
   history: { week: ['Last six weeks', '近六周'], month: ['Last six months', '近六个月'] },
   team: ['Salespeople', '销售排行'],
   quotes_one: ['{{count}} quote', '报价 {{count}} 份'],

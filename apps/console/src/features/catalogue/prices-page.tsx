@@ -68,13 +68,13 @@ function PriceRow({ series }: { series: SeriesRecord }) {
 
   return (
     <tr>
-      <Td className="w-56 min-w-48">
+      <Td className="w-44 min-w-40">
         <p className="font-semibold">{series.name}</p>
         {!series.active && <p className="text-muted text-xs">{t('catalogue.retired')}</p>}
         <Form id={formId} onSubmit={save} className="gap-2">
           <FieldError message={errors.root?.message} />
           {isDirty && (
-            <div className="mt-2 flex gap-1">
+            <div className="mt-2 flex flex-wrap gap-1">
               <Button type="submit" busy={isSubmitting}>
                 {t('common.save')}
               </Button>

@@ -33,7 +33,7 @@ export type SeriesControl = Control<SeriesValues, unknown, z.output<typeof serie
 
 /** Every opening type with its surcharge, so that each has a field. */
 export const everySurcharge = (surcharges: Partial<Record<Opening, string>>) =>
-  Object.fromEntries(OPENINGS.map((opening) => [opening, surcharges[opening] ?? '0']));
+  Object.fromEntries(OPENINGS.map((opening) => [opening, surcharges[opening] ?? '0.00']));
 
 export const BLANK_SERIES: SeriesValues = {
   name: '',

@@ -30,7 +30,12 @@ export function TrendCard({ cockpit }: { cockpit: Cockpit }) {
           <BarChart responsive width="100%" height={240} data={points} title={t('figures.trend')}>
             <CartesianGrid vertical={false} stroke="var(--border)" />
             <XAxis dataKey="label" minTickGap={24} {...AXIS} />
-            <YAxis width="auto" tickFormatter={(value: number) => axisText(value, t)} {...AXIS} />
+            <YAxis
+              width="auto"
+              niceTicks="snap125"
+              tickFormatter={(value: number) => axisText(value, t)}
+              {...AXIS}
+            />
             <Tooltip
               cursor={{ fill: 'var(--tint)' }}
               contentStyle={TOOLTIP_BOX}

@@ -37,7 +37,9 @@ interface SetupWizardProps {
 export function SetupWizard({ token, onDone }: SetupWizardProps) {
   const t = useT();
   const [step, setStep] = useState<Step>('manufacturer');
-  const { control, submit, trigger } = useSchemaForm(setupForm, BLANK_SETUP, { guard: true });
+  const { control, submit, trigger, getFieldState } = useSchemaForm(setupForm, BLANK_SETUP, {
+    guard: true,
+  });
   const index = STEPS.indexOf(step);
   const [previous, next] = [STEPS[index - 1], STEPS[index + 1]];
 
@@ -53,6 +55,11 @@ export function SetupWizard({ token, onDone }: SetupWizardProps) {
   async function advance() {
     if (!next) await finish();
     else if (await trigger(step, { shouldFocus: true })) setStep(next);
+  }
+
+  /** Takes a message away as soon as its field is mended. */
+  function recheck() {
+    if (getFieldState(step).invalid) void trigger(step);
   }
 
   return (
@@ -72,7 +79,7 @@ export function SetupWizard({ token, onDone }: SetupWizardProps) {
           />
         ))}
       </div>
-      <Form onSubmit={advance}>
+      <Form onSubmit={advance} onChange={recheck}>
         {step === 'manufacturer' && (
           <>
             <TextField

@@ -8,8 +8,8 @@ import { useT } from '@/lib/i18n';
 export const storeForm = storeInput.extend({
   phone: z
     .string()
-    .transform((typed) => typed.trim() || undefined)
-    .pipe(storeInput.shape.phone),
+    .transform((typed) => typed.trim() || null)
+    .pipe(storeInput.shape.phone.unwrap()),
 });
 
 export const BLANK_STORE = { name: '', city: '', address: '', phone: '' };

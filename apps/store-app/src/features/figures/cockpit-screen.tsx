@@ -16,10 +16,10 @@ import { RevenueCard } from './revenue-card';
 
 function Figures({ cockpit }: { cockpit: Cockpit }) {
   const t = useT();
-  const { previous, orderCount, conversionRate } = cockpit;
+  const { previous, revenue, orderCount, conversionRate } = cockpit;
   return (
     <>
-      <RevenueCard now={cockpit} before={previous} />
+      <RevenueCard revenue={revenue} hint={growthText(revenue, previous.revenue, t)} />
       <Row gap={space.md}>
         <StatCard
           label={t('figures.orderCount')}

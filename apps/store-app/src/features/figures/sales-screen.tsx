@@ -1,6 +1,6 @@
 import type { Sales, SalesPeriod } from '@windoor/contract';
-import { exact, monthOf, PERIOD_UNITS, type PeriodUnit } from '@windoor/domain';
-import { growthText } from '@windoor/locales';
+import { exact, formatMoney, PERIOD_UNITS, type PeriodUnit } from '@windoor/domain';
+import { monthName } from '@windoor/locales';
 import { space } from '@windoor/presets/tokens';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -16,38 +16,45 @@ import { RevenueCard } from './revenue-card';
 
 const MEASURES = ['revenue', 'orderCount', 'quoteCount'] as const;
 
-function CurrentFigures({ periods }: { periods: SalesPeriod[] }) {
+interface FiguresProps {
+  periods: SalesPeriod[];
+  unit: PeriodUnit;
+}
+
+function CurrentFigures({ periods, unit }: FiguresProps) {
   const t = useT();
   const [before, now] = periods.slice(-2);
   if (!before || !now) return null;
+  // This period is not over, so a percentage against the whole of the last would mislead.
+  const previously = (figure: string | number) => t(`sales.previous.${unit}`, { figure });
   return (
     <>
-      <RevenueCard now={now} before={before} />
+      <RevenueCard revenue={now.revenue} hint={previously(formatMoney(before.revenue))} />
       <Row gap={space.md}>
         <StatCard
           label={t('figures.quoteCount')}
           value={now.quoteCount}
           icon={FileText}
           tone="violet"
-          hint={growthText(now.quoteCount, before.quoteCount, t)}
+          hint={previously(before.quoteCount)}
         />
         <StatCard
           label={t('figures.orderCount')}
           value={now.orderCount}
           icon={Package}
           tone="blue"
-          hint={growthText(now.orderCount, before.orderCount, t)}
+          hint={previously(before.orderCount)}
         />
       </Row>
     </>
   );
 }
 
-function HistoryCard({ periods, unit }: { periods: SalesPeriod[]; unit: PeriodUnit }) {
+function HistoryCard({ periods, unit }: FiguresProps) {
   const t = useT();
   const [measure, setMeasure] = useState<(typeof MEASURES)[number]>('revenue');
   const points = periods.map((period) => ({
-    label: unit === 'week' ? period.from.slice(5) : monthOf(period.from).slice(2),
+    label: unit === 'week' ? period.from.slice(5) : monthName(period.from, t.language),
     value: Number(period[measure]),
   }));
   return (
@@ -113,7 +120,7 @@ export function SalesScreen() {
                   onChange={setPersonId}
                 />
               )}
-              <CurrentFigures periods={periods} />
+              <CurrentFigures periods={periods} unit={unit} />
               <HistoryCard periods={periods} unit={unit} />
               {isManager && <TeamCard people={sales.people} />}
             </>
