@@ -12,8 +12,8 @@ export const quoteRefusals = defineMessages({
   ],
   quote_is_empty: ['Add a window or door before sharing.', '请先添加门窗再分享。'],
   quote_is_locked: [
-    'An accepted quote cannot be edited. Copy it instead.',
-    '已确认的报价不能修改，请复制一份。',
+    'An accepted quote cannot be edited. Start a new quote.',
+    '已确认的报价不能修改，请新建报价。',
   ],
   quote_is_void: ['This quote has been withdrawn.', '该报价已作废。'],
   quote_is_converted: ['This quote has become an order.', '该报价已转为订单。'],
@@ -25,8 +25,8 @@ export const quoteRefusals = defineMessages({
   quote_not_accepted: ['The customer has not accepted this quote yet.', '客户尚未确认该报价。'],
   quote_updated: ['This quote has been updated', '该报价已更新'],
   quote_lead_is_fixed: [
-    'A quote stays with its customer. Copy it instead.',
-    '报价不能更换客户，请复制一份。',
+    'A quote stays with its customer. Start a new quote.',
+    '报价不能更换客户，请新建报价。',
   ],
   validity_has_passed: [
     'The validity date has passed. Pick a later one.',
