@@ -82,7 +82,13 @@ test('the wizard explains a mistake, keeps what was typed and works once', async
   openPage,
 }) => {
   const link = `/console/setup?token=${takeSetupToken()}`;
-  const page = await openPage(link, DESKTOP);
+  const page = await openPage('/health', DESKTOP);
+  // Learning that nobody is signed in must not drop the link's check, which may answer later.
+  const signedOut = page.waitForResponse('**/api/v1/me');
+  await page.route('**/api/v1/setup/*', (route) => signedOut.then(() => route.continue()), {
+    times: 1,
+  });
+  await page.goto(link);
   const next = page.getByRole('button', { name: 'Continue' });
   await next.click();
   await expect(page.getByText('Fill this in.')).toBeVisible();

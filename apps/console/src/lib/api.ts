@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { ApiError, createHttpApi } from '@windoor/client';
-import type { Account } from '@windoor/contract';
+import { type Account, routes } from '@windoor/contract';
 import type { ConsoleTranslate } from '@windoor/locales/console';
 import { getLanguage } from './i18n';
 
@@ -13,7 +13,8 @@ export const queryClient = new QueryClient({
 
 /** Changes who is signed in, and forgets whatever was read for the user before. */
 export function setAccount(account: Account | null): void {
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== ACCOUNT_KEY });
+  // Only the dashboard's reads, keyed by route: the set-up page goes on waiting for its own.
+  queryClient.removeQueries({ predicate: ({ queryKey }) => String(queryKey[0]) in routes });
   queryClient.setQueryData([ACCOUNT_KEY], account);
 }
 
