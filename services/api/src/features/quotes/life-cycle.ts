@@ -67,20 +67,18 @@ export async function shareQuote(
   checkTotal(priced.total, expectedTotal);
 
   const { storeId, version, note, validUntil } = quote;
-  await tx
-    .insert(quoteVersions)
-    .values({
-      storeId,
-      quoteId: id,
-      version,
-      note,
-      validUntil,
-      priced,
-      priceList: ratesUsedBy(priced, priceList),
-      shareToken: newToken(),
-      sentById: caller.id,
-      sentAt: now,
-    });
+  await tx.insert(quoteVersions).values({
+    storeId,
+    quoteId: id,
+    version,
+    note,
+    validUntil,
+    priced,
+    priceList: ratesUsedBy(priced, priceList),
+    shareToken: newToken(),
+    sentById: caller.id,
+    sentAt: now,
+  });
   await updateQuote(context, quote, {
     status: 'sent',
     total: priced.total,

@@ -112,17 +112,15 @@ export async function saveQuote(
     announceQuote(context, { id, storeId });
   }
   if (lines.length > 0) {
-    await tx
-      .insert(quoteLines)
-      .values(
-        lines.map((line, position) => ({
-          ...line,
-          position,
-          storeId,
-          quoteId: id,
-          designId: line.design.id,
-        })),
-      );
+    await tx.insert(quoteLines).values(
+      lines.map((line, position) => ({
+        ...line,
+        position,
+        storeId,
+        quoteId: id,
+        designId: line.design.id,
+      })),
+    );
     await advanceLead(context, lead, 'design_saved');
   }
   return getQuote(context, id);
