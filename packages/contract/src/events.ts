@@ -10,16 +10,7 @@ export interface OrderStatusEvent {
 
 /** Says that something should be read again. It carries no data, so it can leak none. */
 export interface ChangedEvent {
-  resource:
-    | 'lead'
-    | 'quote'
-    | 'order'
-    | 'catalogue'
-    | 'staff'
-    | 'session'
-    | 'inbox'
-    | 'template'
-    | 'marketing';
+  resource: 'lead' | 'quote' | 'order' | 'catalogue' | 'staff' | 'session';
   id?: string;
 }
 

@@ -16,7 +16,3 @@ export * from './resources/setup';
 export * from './resources/staff';
 export * from './resources/figures';
 export * from './resources/stores';
-export * from './resources/marketing';
-export * from './resources/inbox';
-export * from './resources/templates';
-export * from './resources/audit';

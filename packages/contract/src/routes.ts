@@ -9,10 +9,6 @@ import { setupRoutes } from './resources/setup';
 import { staffRoutes } from './resources/staff';
 import { figureRoutes } from './resources/figures';
 import { storeRoutes } from './resources/stores';
-import { marketingRoutes } from './resources/marketing';
-import { inboxRoutes } from './resources/inbox';
-import { templateRoutes } from './resources/templates';
-import { auditRoutes } from './resources/audit';
 
 /** Every call of the API. The server, the client and the OpenAPI description are built from it. */
 export const routes = {
@@ -27,10 +23,6 @@ export const routes = {
   ...staffRoutes,
   ...figureRoutes,
   ...storeRoutes,
-  ...marketingRoutes,
-  ...inboxRoutes,
-  ...templateRoutes,
-  ...auditRoutes,
 };
 
 export type Routes = typeof routes;

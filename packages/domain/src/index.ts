@@ -12,4 +12,3 @@ export * from './pricing';
 export * from './quote';
 export * from './refusal';
 export * from './figures';
-export * from './marketing';

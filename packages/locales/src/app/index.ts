@@ -1,8 +1,6 @@
 import { createTranslators } from '../translator';
 import { drawing } from './drawing';
-import { inbox } from './inbox';
 import { leads } from './leads';
-import { marketing } from './marketing';
 import { orders } from './orders';
 import { quotes } from './quotes';
 import { sales } from './sales';
@@ -12,9 +10,7 @@ import { sync } from './sync';
 
 export const appTranslators = createTranslators({
   drawing,
-  inbox,
   leads,
-  marketing,
   orders,
   quotes,
   sales,

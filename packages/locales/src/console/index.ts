@@ -1,13 +1,11 @@
 import { createTranslators } from '../translator';
 import { catalogue } from './catalogue';
-import { marketing } from './marketing';
 import { orders } from './orders';
 import { shell } from './shell';
 import { stores } from './stores';
 
 export const consoleTranslators = createTranslators({
   catalogue,
-  marketing,
   orders,
   shell,
   stores,

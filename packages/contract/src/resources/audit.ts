@@ -1,3 +1,0 @@
-import { defineRoutes } from '../route';
-
-export const auditRoutes = defineRoutes({});

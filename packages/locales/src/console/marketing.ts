@@ -1,3 +1,0 @@
-import { defineMessages } from '../messages';
-
-export const marketing = defineMessages({});
