@@ -20,3 +20,8 @@ it('goes on drawing when the camera is denied, and links to settings', async () 
   fireEvent.press(screen.getByText('2 columns'));
   expect(screen.getByLabelText('Pane 2: Fixed, 750 × 1500')).toBeTruthy();
 });
+
+it('says so when the quote to draw in does not exist', async () => {
+  await renderApp({ as: 'salesperson', at: `/draw?quoteId=${newId()}` });
+  expect(await screen.findByText('Try again')).toBeTruthy();
+});

@@ -2,11 +2,10 @@ import type { PriceList } from '@windoor/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
-import { usePriceList, useWorkingCopy } from '@/data';
+import { useApiQuery, usePriceList, useQuote, useWorkingCopy } from '@/data';
 import { useDrawnLine } from '@/features/quotes/use-drawn-line';
 import { useT } from '@/i18n';
-import { Banner, Empty, Screen } from '@/ui';
+import { Banner, Empty, Failure, Screen, Skeleton } from '@/ui';
 import { EditorView } from './editor-view';
 import { blankSketch, type Sketch, sketchOf } from './sketch';
 
@@ -23,7 +22,7 @@ export function DrawingScreen() {
   if (!target || !priceList) {
     return (
       <Screen title={t('drawing.title')}>
-        <ActivityIndicator aria-label={t('common.loading')} />
+        <NotReady {...params} />
       </Screen>
     );
   }
@@ -45,6 +44,14 @@ export function DrawingScreen() {
       onRestart={() => setVisit(visit + 1)}
     />
   );
+}
+
+function NotReady({ leadId, quoteId }: Params) {
+  const t = useT();
+  const readings = [useQuote(quoteId), useApiQuery('listSeries'), useApiQuery('listServices')];
+  const failed = readings.find(({ data, error }) => error && data === undefined);
+  if (!leadId && !quoteId) return <Empty icon={PackageOpen} message={t('refusals.not_found')} />;
+  return failed ? <Failure error={failed.error} onRetry={() => failed.refetch()} /> : <Skeleton />;
 }
 
 function freshSketch({ lines }: Target, priceList: PriceList, lineId?: string): Sketch | undefined {
