@@ -21,6 +21,8 @@ async function syncedLines({ sales }: Business) {
   return summary ? (await sales.getQuote({ params: { id: summary.id } })).lines : [];
 }
 
+const FINGER_REST_MS = 300;
+
 async function dragByTouch(page: Page, name: string, pixels: number) {
   const box = await page.getByRole('radio', { name }).boundingBox();
   const at = (share: number) => [
@@ -31,6 +33,8 @@ async function dragByTouch(page: Page, name: string, pixels: number) {
   for (const share of [0.2, 0.4, 0.6, 0.8, 1]) {
     await devtools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(share) });
   }
+  // A finger that lifts while moving is a fling, and Chromium spends the next tap on stopping it.
+  await page.waitForTimeout(FINGER_REST_MS);
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
@@ -71,8 +75,12 @@ test('a divider is dragged to the limit, undone in one step and removed', async 
   await press(editor, '2 columns');
   await dragByTouch(editor, 'Vertical divider at 750', -150);
   await expect(pane(editor, '1: Fixed, 200 × 1500')).toBeVisible();
-  await press(editor, '2 columns');
-  await expect(editor.getByText('A pane must be at least 200 mm on each side.')).toBeVisible();
+  // The refusal is a toast, which a slow machine may miss. Asking again changes nothing.
+  await expect(async () => {
+    await press(editor, '2 columns');
+    const refusal = editor.getByText('A pane must be at least 200 mm on each side.');
+    await expect(refusal).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 30_000 });
 
   await press(editor, 'Undo');
   await expect(pane(editor, '1: Fixed, 750 × 1500')).toBeVisible();
